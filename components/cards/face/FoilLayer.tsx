@@ -1,0 +1,40 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { FoilBand } from '@/components/cards/face/finishes';
+import type { AnimatedTilt } from '@/lib/hooks/cards/useCardTilt';
+
+/** How far the gradient extends past each side, and so how far it can slide, in card widths. */
+const OVERHANG_RATIO = 0.7;
+
+interface FoilLayerProps {
+  band: FoilBand;
+  cardWidth: number;
+  tilt?: AnimatedTilt;
+}
+
+export function FoilLayer({ band, cardWidth, tilt }: FoilLayerProps): ReactElement {
+  const overhang = cardWidth * OVERHANG_RATIO;
+  const travel = overhang * band.direction;
+
+  // The band is diagonal, so sliding it sideways also shows vertical tilt.
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: tilt ? (tilt.x.get() * 0.65 + tilt.y.get() * 0.35) * travel : 0 }],
+  }));
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, { left: -overhang, right: -overhang }, slideStyle]}
+    >
+      <LinearGradient
+        colors={band.colors}
+        locations={band.locations}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}

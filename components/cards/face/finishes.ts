@@ -1,0 +1,143 @@
+import type { Rarity } from '@/types/card';
+
+type GradientColors = readonly [string, string, ...string[]];
+
+/** A translucent diagonal gradient that slides across the card as it tilts. */
+export interface FoilBand {
+  colors: GradientColors;
+  /** The stops of `colors`, from 0 to 1. Evenly spaced when omitted. */
+  locations?: readonly [number, number, ...number[]];
+  /** 1 slides with the tilt and -1 against it. */
+  direction: 1 | -1;
+}
+
+export interface Finish {
+  frameColors: GradientColors;
+  /** The colour of the figure, the badge and the subtitle. */
+  inkColor: string;
+  glowColor: string;
+  groundColor: string;
+  /** Replaces `glowColor` behind the exported card, where a dimmed gold would look brown. */
+  storyGlowColor?: string;
+  foilBands: FoilBand[];
+  sparkleCount: number;
+  hasCrosshatch?: boolean;
+}
+
+/** Cards keep the same colours in light and dark mode. */
+export const PLATE_COLOR = '#0b0a10';
+export const PLATE_TEXT_COLOR = '#ffffff';
+export const PLATE_MUTED_TEXT_COLOR = '#c4c4cc';
+
+export const GLARE_BAND: FoilBand = {
+  colors: ['#ffffff00', '#ffffff2b', '#ffffff08', '#ffffff1a', '#ffffff00'],
+  locations: [0.29, 0.37, 0.405, 0.42, 0.45],
+  direction: 1,
+};
+
+export const FINISHES: Record<Rarity, Finish> = {
+  common: {
+    frameColors: ['#f4f4f5', '#8b8b96', '#e4e4e7', '#71717a', '#d4d4d8'],
+    inkColor: '#f4f4f5',
+    glowColor: '#767888',
+    groundColor: '#17171c',
+    foilBands: [],
+    sparkleCount: 0,
+  },
+  uncommon: {
+    frameColors: ['#a7f3d0', '#10b981', '#6ee7b7', '#047857', '#a7f3d0'],
+    inkColor: '#bbf7d0',
+    glowColor: '#0b9a6c',
+    groundColor: '#02261f',
+    foilBands: [
+      {
+        colors: ['#22d3ee00', '#22d3ee4d', '#a3e63552', '#a3e63500'],
+        locations: [0.44, 0.52, 0.58, 0.66],
+        direction: -1,
+      },
+    ],
+    sparkleCount: 0,
+  },
+  rare: {
+    frameColors: ['#bae6fd', '#3b82f6', '#7dd3fc', '#1d4ed8', '#a5f3fc'],
+    inkColor: '#cdeeff',
+    glowColor: '#0a5cf0',
+    groundColor: '#071449',
+    foilBands: [
+      {
+        colors: [
+          '#22d3ee40',
+          '#fde0472b',
+          '#f472b640',
+          '#7c3aed4d',
+          '#22d3ee4d',
+          '#4ade8040',
+          '#f472b64d',
+          '#7c3aed4d',
+          '#22d3ee4d',
+          '#4ade8040',
+          '#fde0472b',
+        ],
+        direction: -1,
+      },
+    ],
+    sparkleCount: 4,
+  },
+  epic: {
+    frameColors: ['#f5d0fe', '#a855f7', '#e9b8ff', '#6d28d9', '#f9a8d4'],
+    inkColor: '#f8dcff',
+    glowColor: '#9333ea',
+    groundColor: '#210947',
+    foilBands: [
+      {
+        colors: ['#ff2fb300', '#ff2fb359', '#fb923c45', '#fb923c00'],
+        locations: [0.28, 0.38, 0.44, 0.5],
+        direction: 1,
+      },
+      {
+        colors: ['#22d3ee00', '#22d3ee59', '#3b82f659', '#3b82f600'],
+        locations: [0.5, 0.57, 0.63, 0.72],
+        direction: -1,
+      },
+    ],
+    sparkleCount: 8,
+  },
+  legendary: {
+    frameColors: ['#fef3c7', '#d97706', '#fde68a', '#b45309', '#fef3c7'],
+    inkColor: '#fff0b3',
+    glowColor: '#b45f06',
+    groundColor: '#2a0730',
+    storyGlowColor: '#c0267a',
+    foilBands: [
+      {
+        colors: [
+          '#ffd60a59',
+          '#00e5a059',
+          '#00a3ff59',
+          '#8b2fff59',
+          '#ff1f8f59',
+          '#ff7a0059',
+          '#ffd60a4d',
+          '#00e5a059',
+          '#00a3ff59',
+          '#8b2fff59',
+          '#ff1f8f59',
+          '#ff7a0059',
+          '#ffd60a59',
+          '#00e5a059',
+        ],
+        direction: -1,
+      },
+    ],
+    sparkleCount: 16,
+  },
+  dubious: {
+    frameColors: ['#fda4af', '#9f3a3f', '#c9797c', '#7f1d1d', '#a8a29e'],
+    inkColor: '#fecdd3',
+    glowColor: '#9b2c2c',
+    groundColor: '#240d10',
+    foilBands: [],
+    sparkleCount: 0,
+    hasCrosshatch: true,
+  },
+};

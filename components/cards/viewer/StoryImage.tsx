@@ -1,0 +1,93 @@
+import type { ReactElement, Ref } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import { CardFace } from '@/components/cards/face/CardFace';
+import { CardText } from '@/components/cards/face/CardText';
+import { getCardRadius } from '@/components/cards/face/dimensions';
+import { FINISHES, PLATE_COLOR } from '@/components/cards/face/finishes';
+import { Sparkles } from '@/components/cards/face/Sparkles';
+import { Sunburst } from '@/components/cards/face/Sunburst';
+import { type CardContent, STORY_IMAGE_SIZE } from '@/lib/cards/cardContent';
+
+const BACKING_CARD_ANGLES = ['-5deg', '4deg'];
+const SPARKLE_FIELD_TOPS_PX = [-760, 860];
+
+/**
+ * The exported picture. It is laid out at exactly STORY_IMAGE_SIZE in physical pixels, so a capture
+ * does not resample it. The top and bottom 250 px stay empty for Instagram's story controls.
+ */
+export function StoryImage({
+  content,
+  ref,
+}: {
+  content: CardContent;
+  ref: Ref<View>;
+}): ReactElement {
+  const finish = FINISHES[content.finish];
+  const pixel = 1 / PixelRatio.get();
+  const cardWidth = 780 * pixel;
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      style={[
+        styles.image,
+        {
+          width: STORY_IMAGE_SIZE.widthPx * pixel,
+          height: STORY_IMAGE_SIZE.heightPx * pixel,
+          gap: 56 * pixel,
+        },
+      ]}
+    >
+      <Sunburst
+        glowColor={finish.storyGlowColor ?? finish.glowColor}
+        groundColor={finish.groundColor}
+      />
+      {SPARKLE_FIELD_TOPS_PX.map((top) => (
+        <View key={top} style={[styles.sparkleField, { top: top * pixel }]}>
+          <Sparkles color={finish.inkColor} />
+        </View>
+      ))}
+      <CardText variant="display" size={112 * pixel}>
+        {content.storyHeading}
+      </CardText>
+      <View>
+        {BACKING_CARD_ANGLES.map((angle) => (
+          <View
+            key={angle}
+            style={[
+              StyleSheet.absoluteFill,
+              {
+                opacity: 0.16,
+                borderRadius: getCardRadius(cardWidth),
+                backgroundColor: finish.inkColor,
+                transform: [{ rotate: angle }],
+              },
+            ]}
+          />
+        ))}
+        <CardFace content={content} width={cardWidth} />
+      </View>
+      <View style={styles.signature}>
+        <CardText variant="display" size={56 * pixel}>
+          Backspot
+        </CardText>
+        <CardText variant="label" size={24 * pixel} color={finish.inkColor}>
+          Every rep counts
+        </CardText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: PLATE_COLOR,
+  },
+  sparkleField: { position: 'absolute', width: '100%', aspectRatio: 1, opacity: 0.55 },
+  signature: { alignItems: 'center' },
+});

@@ -1,0 +1,31 @@
+import type { PoseName } from '@/lib/cards/poseNames';
+import type { Rarity } from '@/types/card';
+
+export const STORY_IMAGE_SIZE = { widthPx: 1080, heightPx: 1920 };
+
+/** Everything printed on a card. Milestone cards and stat cards both reduce to it. */
+export interface CardContent {
+  finish: Rarity;
+  pose: PoseName;
+  /** The large figure in the top corner. */
+  headline: string;
+  badge: string;
+  title: string;
+  subtitle: string;
+  stats?: { label: string; value: string }[];
+  footnote: string;
+  /** The line above the card in the exported image. */
+  storyHeading: string;
+}
+
+/** Returns the card's text as one label for screen readers. */
+export function describeCard({
+  title,
+  badge,
+  subtitle,
+  stats = [],
+  footnote,
+}: CardContent): string {
+  const statTexts = stats.map(({ label, value }) => `${label} ${value}`);
+  return [title, `${badge} card`, subtitle, ...statTexts, footnote].filter(Boolean).join(', ');
+}
