@@ -57,7 +57,7 @@ export function ActionSheet({
         <Animated.View
           aria-modal
           entering={FadeIn.duration(140)}
-          style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
+          style={{ ...StyleSheet.absoluteFill, justifyContent: 'flex-end' }}
         >
           <DialogPrimitive.Overlay className="absolute inset-0 bg-black/60" />
           <Animated.View entering={FadeInDown.duration(200)}>
