@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { timestampSchema } from './primitives';
+
 export const RARITIES = ['common', 'uncommon', 'rare', 'epic', 'legendary', 'dubious'] as const;
 export type Rarity = (typeof RARITIES)[number];
 
@@ -18,7 +20,12 @@ export type CardCounters = Record<CardMetric, number>;
 
 export const earnedCardSchema = z.object({
   cardId: z.string(),
-  earnedAt: z.iso.datetime({ precision: 3 }),
+  earnedAt: timestampSchema,
   statSnapshot: z.object({ hitRate: z.number(), reps: z.int() }),
 });
 export type EarnedCard = z.infer<typeof earnedCardSchema>;
+
+export interface CardProgress {
+  counters: CardCounters;
+  earnedCards: EarnedCard[];
+}

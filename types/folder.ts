@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { outcomeCountsSchema } from './outcome';
+import { idSchema, timestampSchema } from './primitives';
+import { folderSharingSchema } from './sync';
+
+export const folderSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  createdAt: timestampSchema,
+  /** Null for a private folder. */
+  sharing: folderSharingSchema.nullable(),
+});
+export type Folder = z.infer<typeof folderSchema>;
+
+export const folderSummarySchema = z.object({
+  repCount: z.int(),
+  ownCounts: outcomeCountsSchema,
+  /** Merged sessions that hold at least one of the user's own reps. */
+  ownSessionCount: z.int(),
+  latestSession: z.object({ startedAt: timestampSchema, partIds: z.array(idSchema) }).nullable(),
+});
+export type FolderSummary = z.infer<typeof folderSummarySchema>;
+
+export type FolderWithSummary = Folder & { summary: FolderSummary };
