@@ -43,3 +43,13 @@ export class FolderLimitError extends ApiError {
     super('limit_reached', `A folder holds at most ${limit} ${collectionName}`);
   }
 }
+
+/** Returns the ApiError that `operation` throws; any other error propagates. */
+export function catchApiError<Result>(operation: () => Result): Result | ApiError {
+  try {
+    return operation();
+  } catch (error) {
+    if (error instanceof ApiError) return error;
+    throw error;
+  }
+}

@@ -11,3 +11,20 @@ export const MAX_REPS_PER_FOLDER = 1_000_000;
 
 export const JOIN_CODE_LIFETIME_DAYS = 7;
 export const FOLDER_RETENTION_MONTHS = 12;
+
+export interface RateLimit {
+  maxPerDevice: number;
+  maxPerAddress: number;
+  windowSeconds: number;
+}
+
+export const FAILED_JOIN_LIMIT: RateLimit = {
+  maxPerDevice: 10,
+  maxPerAddress: 100,
+  windowSeconds: 15 * 60,
+};
+export const FOLDER_CREATION_LIMIT: RateLimit = {
+  maxPerDevice: 50,
+  maxPerAddress: 500,
+  windowSeconds: 60 * 60,
+};

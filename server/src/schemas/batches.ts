@@ -1,5 +1,10 @@
 import { z } from 'zod';
+import { MAX_BATCH_SIZE } from '../limits.js';
 import { errorCodeSchema } from './errors.js';
+
+export function createBatchArraySchema<Item extends z.ZodType>(itemSchema: Item): z.ZodArray<Item> {
+  return z.array(itemSchema).max(MAX_BATCH_SIZE);
+}
 
 const rejectionSchema = z
   .object({

@@ -11,18 +11,12 @@ export const changesQuerySchema = z.object({
   since: timestampInputSchema
     .optional()
     .meta({ description: 'The previous `nextSince`. Omit it to read from the start.' }),
-  timeoutSeconds: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(MAX_POLL_TIMEOUT_SECONDS)
-    .default(0)
-    .meta({
-      type: 'integer',
-      minimum: 0,
-      maximum: MAX_POLL_TIMEOUT_SECONDS,
-      description: 'How long to wait when nothing has changed.',
-    }),
+  timeoutSeconds: z.coerce.number().int().min(0).max(MAX_POLL_TIMEOUT_SECONDS).default(0).meta({
+    type: 'integer',
+    minimum: 0,
+    maximum: MAX_POLL_TIMEOUT_SECONDS,
+    description: 'How long to wait when nothing has changed.',
+  }),
   limit: z.coerce
     .number()
     .int()

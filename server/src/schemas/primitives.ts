@@ -6,12 +6,14 @@ const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59.999Z');
 /** Lowercased, so that an id compares equal to the one PostgreSQL returns. */
 export const uuidSchema = z.guid('Expected a UUID').toLowerCase().meta({ format: 'uuid' });
 
+/** Accepts any offset and precision; the output is UTC with milliseconds. */
 export const timestampInputSchema = z.iso
   .datetime({ offset: true, abort: true })
   .refine((timestamp) => {
     const epochMs = Date.parse(timestamp);
     return epochMs >= MIN_TIMESTAMP_MS && epochMs <= MAX_TIMESTAMP_MS;
-  }, 'Expected a UTC year from 0001 to 9999');
+  }, 'Expected a UTC year from 0001 to 9999')
+  .overwrite((timestamp) => new Date(timestamp).toISOString());
 
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 

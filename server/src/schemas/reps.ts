@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_BATCH_SIZE } from '../limits.js';
+import { createBatchArraySchema } from './batches.js';
 import { textSchema, timestampInputSchema, timestampSchema, uuidSchema } from './primitives.js';
 
 const outcomeSchema = z
@@ -22,8 +22,11 @@ export const repInputSchema = z
   .meta({ id: 'RepInput' });
 
 export const repBatchSchema = z
-  .object({ reps: z.array(repInputSchema).max(MAX_BATCH_SIZE) })
+  .object({ reps: createBatchArraySchema(repInputSchema) })
   .meta({ id: 'RepBatchRequest' });
+
+/** Leaves the items unparsed, so that each can be rejected separately. */
+export const repBatchEnvelopeSchema = z.object({ reps: createBatchArraySchema(z.unknown()) });
 
 export const repSchema = z
   .object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_BATCH_SIZE } from '../limits.js';
+import { createBatchArraySchema } from './batches.js';
 import { timestampInputSchema, timestampSchema, uuidSchema } from './primitives.js';
 
 export const sessionInputSchema = z
@@ -11,8 +11,13 @@ export const sessionInputSchema = z
   .meta({ id: 'SessionInput' });
 
 export const sessionBatchSchema = z
-  .object({ sessions: z.array(sessionInputSchema).max(MAX_BATCH_SIZE) })
+  .object({ sessions: createBatchArraySchema(sessionInputSchema) })
   .meta({ id: 'SessionBatchRequest' });
+
+/** Leaves the items unparsed, so that each can be rejected separately. */
+export const sessionBatchEnvelopeSchema = z.object({
+  sessions: createBatchArraySchema(z.unknown()),
+});
 
 export const sessionSchema = z
   .object({ id: uuidSchema, startedAt: timestampSchema, endedAt: timestampSchema.nullable() })

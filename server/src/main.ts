@@ -1,0 +1,4 @@
+import { parseConfig } from './config.js';
+import { startServer } from './server.js';
+
+await startServer(parseConfig(process.env));
