@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { AlertDialog } from '@/components/ui/alert-dialog';
+import { FormTextField } from '@/components/ui/text-field';
+import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
+import { getErrorMessage } from '@/lib/services/errors';
+import { deleteFolder } from '@/lib/services/folders';
+import { formatCount } from '@/lib/text/format';
+import { normalizeName } from '@/lib/text/names';
+import type { FolderWithSummary } from '@/types/folder';
+
+function describeDeletion({ sharing, summary }: FolderWithSummary): string {
+  const reps = summary.repCount > 0 ? ` and its ${formatCount(summary.repCount, 'rep')}` : '';
+  if (sharing === null) return `This deletes the folder${reps} for good.`;
+  const deletion = sharing.isOwner
+    ? `This deletes the folder${reps} from this phone and the server, and ends sharing for everyone.`
+    : `This deletes the folder${reps} from this phone, and you leave it.`;
+  return `${deletion} Copies on other phones stay there.`;
+}
+
+interface DeleteFolderDialogProps {
+  folder: FolderWithSummary;
+  onClose: () => void;
+}
+
+export function DeleteFolderDialog({ folder, onClose }: DeleteFolderDialogProps): ReactElement {
+  const { mutate, isPending, error } = useServiceMutation(deleteFolder);
+  const nameSchema = z
+    .string()
+    .refine(
+      (name) => normalizeName(name) === normalizeName(folder.name),
+      `Type “${folder.name}” to delete it.`,
+    );
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ name: nameSchema })),
+    defaultValues: { name: '' },
+  });
+  const submitForm = handleSubmit(() => mutate(folder.id, { onSuccess: onClose }));
+
+  return (
+    <AlertDialog
+      open
+      destructive
+      title={`Delete “${folder.name}”?`}
+      description={describeDeletion(folder)}
+      confirmLabel="Delete folder"
+      loading={isPending}
+      error={error ? getErrorMessage(error) : undefined}
+      onConfirm={submitForm}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Type the folder name"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </AlertDialog>
+  );
+}

@@ -1,0 +1,69 @@
+import FolderIcon from 'lucide-react-native/icons/folder';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { closeScreen } from '@/components/layout/closeScreen';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useToast } from '@/components/ui/toast';
+import { useNow } from '@/lib/hooks/useNow';
+import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
+import { getErrorMessage } from '@/lib/services/errors';
+import { selectFolder } from '@/lib/services/folders';
+import { formatCount, formatDay } from '@/lib/text/format';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+import type { FolderSummary, FolderWithSummary } from '@/types/folder';
+
+import { FolderMenu } from './FolderMenu';
+
+function formatSummary({ repCount, latestSession }: FolderSummary, now: Date): string {
+  if (latestSession === null) return 'No reps yet';
+  return `${formatCount(repCount, 'rep')} · ${formatDay(latestSession.startedAt, now)}`;
+}
+
+interface FolderRowProps {
+  folder: FolderWithSummary;
+  isActive: boolean;
+}
+
+export function FolderRow({ folder, isActive }: FolderRowProps): ReactElement {
+  const showToast = useToast();
+  const selectMutation = useServiceMutation(selectFolder);
+  const summaryText = formatSummary(folder.summary, useNow());
+
+  function openFolder(): void {
+    selectMutation.mutate(folder.id, {
+      onSuccess: closeScreen,
+      onError: (error) => showToast(getErrorMessage(error), 'error'),
+    });
+  }
+
+  // The controls are siblings, because a screen reader cannot reach a button inside a button.
+  return (
+    <Card
+      className={mergeClasses(
+        'flex-row items-center',
+        isActive ? 'border-2 border-accent bg-selected p-0' : 'p-px',
+      )}
+    >
+      <Pressable
+        role="button"
+        aria-label={`${folder.name}, ${summaryText}`}
+        aria-selected={isActive}
+        className="min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
+        onPress={openFolder}
+      >
+        <Icon as={folder.sharing ? Users : FolderIcon} color="accent" size={24} />
+        <View className="flex-1">
+          <Text variant="label" className="text-[16px]">
+            {folder.name}
+          </Text>
+          <Text variant="caption">{summaryText}</Text>
+        </View>
+      </Pressable>
+      <FolderMenu folder={folder} />
+    </Card>
+  );
+}
