@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import type { PoseName } from '@/lib/cards/poseNames';
 import type { Rarity } from '@/types/card';
 
@@ -28,4 +30,9 @@ export function describeCard({
 }: CardContent): string {
   const statTexts = stats.map(({ label, value }) => `${label} ${value}`);
   return [title, `${badge} card`, subtitle, ...statTexts, footnote].filter(Boolean).join(', ');
+}
+
+/** "Jan 9, 2027". A shared card is seen on other days too, so it never says "Today". */
+export function formatCardDate(timestamp: string): string {
+  return format(new Date(timestamp), 'MMM d, yyyy');
 }

@@ -8,7 +8,7 @@ import type { Rarity } from '@/types/card';
 /** The light behind a card. It fills its parent and fades out at the edges. */
 export function CardGlow({ finish }: { finish: Rarity }): ReactElement {
   const gradientId = useId();
-  const [, color] = FINISHES[finish].frameColors;
+  const color = FINISHES[finish].accentColor;
   return (
     <Svg
       width="100%"

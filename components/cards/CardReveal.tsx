@@ -1,0 +1,48 @@
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { MAX_BANNER_HEIGHT } from '@/components/cards/reveal/RevealBanner';
+import { TimedReveal } from '@/components/cards/reveal/TimedReveal';
+import { isCardHidden } from '@/lib/cards/collection';
+import { useSettings } from '@/lib/hooks/useSettings';
+import { clearCardReveals, dismissCardReveal, useCardRevealStore } from '@/stores/cardRevealStore';
+
+/**
+ * Shows newly earned cards one at a time. It never draws outside its parent, and only the banner
+ * takes touches. The queue waits while another screen has focus and is emptied on unmount.
+ */
+export const CardReveal = memo(function CardReveal(): ReactElement {
+  const { hideDubiousCards } = useSettings();
+  const isFocused = useIsFocused();
+  const queue = useCardRevealStore((state) => state.queue);
+  const [availableHeight, setAvailableHeight] = useState(MAX_BANNER_HEIGHT);
+
+  useEffect(() => clearCardReveals, []);
+  useEffect(() => {
+    for (const { card } of queue) {
+      if (isCardHidden(card, hideDubiousCards)) dismissCardReveal(card.id);
+    }
+  }, [queue, hideDubiousCards]);
+
+  const [currentCard, ...queuedCards] = queue.filter(
+    ({ card }) => !isCardHidden(card, hideDubiousCards),
+  );
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-3 bottom-1 top-2"
+      onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+    >
+      {isFocused && currentCard && (
+        <TimedReveal
+          key={currentCard.card.id}
+          collectedCard={currentCard}
+          queuedCount={queuedCards.length}
+          height={Math.min(availableHeight, MAX_BANNER_HEIGHT)}
+        />
+      )}
+    </View>
+  );
+});
