@@ -1,3 +1,5 @@
+import '@/global.css';
+
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';

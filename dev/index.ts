@@ -1,6 +1,3 @@
-// NativeWind's browser runtime reads the style sheet when it loads, so this import is first.
-import '../global.css';
-
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
