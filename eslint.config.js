@@ -10,18 +10,9 @@ const LAYERS = [
   ['index.ts', 'app'],
   ['components'],
   ['lib/hooks', 'stores'],
-  ['lib/services', 'lib/sync', 'lib/backup'],
+  ['lib/services', 'lib/sync', 'lib/backup', 'lib/export'],
   ['lib/storage', 'lib/api', 'lib/device'],
-  [
-    'lib/cards',
-    'lib/export',
-    'lib/history',
-    'lib/rounds',
-    'lib/sessions',
-    'lib/stats',
-    'lib/text',
-    'types',
-  ],
+  ['lib/cards', 'lib/history', 'lib/rounds', 'lib/sessions', 'lib/stats', 'lib/text', 'types'],
 ];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({

@@ -6,6 +6,8 @@ import { RootStack } from '@/components/layout/RootStack';
 import { NavigationThemeProvider } from '@/components/providers/NavigationThemeProvider';
 import { PortalScope } from '@/components/ui/portal-scope';
 
+export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
+
 /** A screen that a link opens has the tabs under it. */
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -6,6 +6,7 @@ import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { PortalScope } from '@/components/ui/portal-scope';
 
 import { closeScreen } from './closeScreen';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { FocusedToastViewport } from './FocusedToastViewport';
 import { ScrollBody } from './ScrollBody';
 import { TitleBar } from './TitleBar';
@@ -17,6 +18,8 @@ interface ModalFrameProps {
   footer?: ReactNode;
   /** False gives `children` an unpadded area that does not scroll. */
   scrollable?: boolean;
+  /** Asks before the modal closes. It must be false by the time a save closes the modal. */
+  hasUnsavedChanges?: boolean;
   onClose?: () => void;
   children: ReactNode;
 }
@@ -26,6 +29,7 @@ export function ModalFrame({
   trailing,
   footer,
   scrollable = true,
+  hasUnsavedChanges = false,
   onClose = closeScreen,
   children,
 }: ModalFrameProps): ReactElement {
@@ -46,6 +50,7 @@ export function ModalFrame({
             {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
           </View>
         </KeyboardSafeView>
+        <DiscardChangesDialog hasUnsavedChanges={hasUnsavedChanges} />
       </PortalScope>
       <FocusedToastViewport topInset={topInset} />
     </View>

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { ErrorScreen } from '@/components/layout/ErrorScreen';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { ToastProvider } from '@/components/ui/toast';
 import { DeviceContext } from '@/lib/device/DeviceContext';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 
 import { ApiConfigContext, type ApiConfig } from './ApiConfigContext';
+import { ServicesProvider } from './ServicesProvider';
 
 /** What each entry point passes to the app. */
 export interface AppDependencies {
@@ -20,7 +23,13 @@ export function AppProviders({
   return (
     <DeviceContext value={device}>
       <ApiConfigContext value={api}>
-        <ToastProvider>{children}</ToastProvider>
+        <ServicesProvider
+          device={device}
+          loadingScreen={<LoadingScreen />}
+          renderErrorScreen={(error, retry) => <ErrorScreen error={error} retry={retry} />}
+        >
+          <ToastProvider>{children}</ToastProvider>
+        </ServicesProvider>
       </ApiConfigContext>
     </DeviceContext>
   );

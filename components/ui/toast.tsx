@@ -68,7 +68,7 @@ export function ToastViewport({ topInset }: { topInset: number }): ReactElement 
   return (
     <View className="pointer-events-none absolute inset-x-0 px-3 pt-1" style={{ top: topInset }}>
       <Animated.View key={toast.message} entering={FadeInUp.duration(180)}>
-        <View className="min-h-12 flex-row items-center gap-2.5 rounded-2xl border border-border bg-card px-4 py-3 shadow-lg dark:bg-muted">
+        <View className="min-h-12 flex-row items-center gap-2.5 rounded-2xl border border-border bg-card px-4 py-3 shadow-lg shadow-black/10 dark:bg-muted">
           <Icon as={icon} color={color} />
           <Text className="flex-1 font-medium">{toast.message}</Text>
         </View>
