@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { App } from '@/components/App';
 
 import { parsePreviewUrl } from './previewOptions';
+import { loadSampleData } from './sampleData';
 import { createBrowserDevice } from './standIns/createBrowserDevice';
 
 const DEFAULT_API_URL = 'http://localhost:3000';
@@ -17,6 +18,7 @@ async function startPreview(): Promise<void> {
 
   window.previewFaults = new Set();
   const device = createBrowserDevice(window.previewFaults);
+  if (options.sample) await loadSampleData(options.sample, device);
   for (const fault of options.faults ?? []) window.previewFaults.add(fault);
 
   registerRootComponent(() => createElement(App, { device, api, initialUrl: routeUrl }));

@@ -4,7 +4,7 @@ const faultSchema = z.enum(['slowStorage', 'failingReads', 'failingWrites', 'pho
 export type Fault = z.infer<typeof faultSchema>;
 
 export interface PreviewOptions {
-  /** The sample data set that replaces the stored data. */
+  /** The sample data set to load when no profile is stored. */
   sample?: string;
   faults?: Fault[];
   apiUrl?: string;
