@@ -1,0 +1,79 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+
+import { FilterChips } from '@/components/dashboard/FilterChips';
+import { closeScreen } from '@/components/layout/closeScreen';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { TitleBar } from '@/components/layout/TitleBar';
+import { SeasonCards } from '@/components/season/SeasonCards';
+import { SeasonSkeleton } from '@/components/season/SeasonSkeleton';
+import { TargetNoteCard } from '@/components/season/TargetNoteCard';
+import { Badge } from '@/components/ui/badge';
+import { ErrorState } from '@/components/ui/error-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { useSeason } from '@/lib/hooks/stats/useStats';
+import { useActiveFolder, useSettings } from '@/lib/hooks/useSettings';
+import { getErrorMessage } from '@/lib/services/errors';
+import type { Season } from '@/lib/services/stats/getSeason';
+import { formatSeasonName } from '@/lib/stats/seasonLabels';
+
+function openStatCard({ target, startYear }: Season): void {
+  const subject = target ? { kind: 'target', targetId: target.id } : { kind: 'season' };
+  router.push({ pathname: '/stat-card', params: { ...subject, seasonStartYear: startYear } });
+}
+
+export default function SeasonScreen(): ReactElement {
+  const { targetId } = useLocalSearchParams<{ targetId?: string }>();
+  const folder = useActiveFolder();
+  const { seasonStartMonth } = useSettings();
+  const [seasonStartYear, setSeasonStartYear] = useState<number>();
+  const { data, error, refetch } = useSeason({ folderId: folder.id, targetId, seasonStartYear });
+  const season = error ? undefined : data;
+  const target = season?.target;
+
+  return (
+    <ScreenFrame>
+      <TitleBar
+        title={target?.name ?? 'Season'}
+        onBack={closeScreen}
+        trailing={
+          <>
+            {target?.status === 'archived' && <Badge label="Archived" />}
+            {season && season.sessionCount > 0 && (
+              <IconButton
+                icon={Share}
+                label="Share as a card"
+                className="-mr-2.5"
+                onPress={() => openStatCard(season)}
+              />
+            )}
+          </>
+        }
+      />
+      <ScrollBody>
+        {season && season.availableStartYears.length > 1 && (
+          <FilterChips
+            options={season.availableStartYears.map((year) => ({
+              value: year,
+              label: formatSeasonName(year, seasonStartMonth),
+            }))}
+            value={season.startYear}
+            onChange={setSeasonStartYear}
+          />
+        )}
+        {target && target.note !== '' && <TargetNoteCard note={target.note} />}
+        {season && <SeasonCards season={season} />}
+        {!season && !error && <SeasonSkeleton />}
+        {error && (
+          <ErrorState
+            title="Couldn’t load the season"
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+          />
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

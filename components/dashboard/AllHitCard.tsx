@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { type AllHitEstimate, formatProbability } from '@/lib/stats/allHitEstimate';
+
+export function AllHitCard({ estimate }: { estimate: AllHitEstimate }): ReactElement {
+  const { allHitProbability, groupCount } = estimate;
+  const probability = formatProbability(allHitProbability);
+  const groups = groupCount === 2 ? 'both groups' : `all ${groupCount} groups`;
+  const explanation = `Estimated chance that ${groups} hit on the same count.`;
+  return (
+    <Card
+      accessible
+      aria-label={`Hit zero: ${probability}. ${explanation}`}
+      className="flex-row items-center gap-4"
+    >
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">Hit zero</Text>
+        <Text variant="caption">{explanation}</Text>
+      </View>
+      <Text variant="figure" className="text-[38px] leading-[44px] text-accent">
+        {probability}
+      </Text>
+    </Card>
+  );
+}
