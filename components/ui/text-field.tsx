@@ -78,18 +78,21 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Fields that are validated again when this one changes. */
+  dependentFields?: FieldPath<Values>[];
 }
 
 /** A `TextField` whose value and error come from a react-hook-form field. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentFields,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentFields } });
   return (
     <TextField
       ref={ref}

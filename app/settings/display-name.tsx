@@ -1,0 +1,1 @@
+export { DisplayNameForm as default } from '@/components/settings/DisplayNameForm';

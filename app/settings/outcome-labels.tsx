@@ -1,0 +1,1 @@
+export { OutcomeLabelsForm as default } from '@/components/settings/OutcomeLabelsForm';
