@@ -1,4 +1,5 @@
 import { formatTimeOfDay } from '@/lib/text/format';
+import { getTargetName } from '@/lib/text/names';
 import type { OutcomeLabels } from '@/types/profile';
 import type { Rep } from '@/types/rep';
 import type { NamedTarget } from '@/types/target';
@@ -10,15 +11,13 @@ export interface RepDescription {
   caption: string;
 }
 
-/** A synced rep can arrive before its target; the title then leaves that name out. */
 export function describeRep(
   rep: Rep,
   targets: readonly NamedTarget[],
   labels: OutcomeLabels,
 ): RepDescription {
-  const names = [rep.targetId, rep.skillId].flatMap(
-    (targetId) => targets.find(({ id }) => id === targetId)?.displayName ?? [],
-  );
+  const targetIds = rep.skillId === null ? [rep.targetId] : [rep.targetId, rep.skillId];
+  const names = targetIds.map((targetId) => getTargetName(targets, targetId));
   return {
     title: [labels[rep.outcome], ...names].join(' · '),
     caption: `${formatTimeOfDay(rep.at)} · logged by ${rep.loggedByName}`,

@@ -1,0 +1,88 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { selectSessionsInMonth, selectSessionsOnDay } from '@/lib/history/calendar';
+import { useNow } from '@/lib/hooks/useNow';
+import { countReps, getHitRate, sumCounts } from '@/lib/stats/outcomeCounts';
+import { formatCount, formatHitRate } from '@/lib/text/format';
+import type { MergedSession } from '@/types/session';
+
+import { CalendarGrid } from './CalendarGrid';
+import { SessionCard } from './SessionCard';
+
+function describeTotals(sessions: MergedSession[]): string {
+  if (sessions.length === 0) return 'No sessions this month';
+  const counts = sumCounts(sessions.map((session) => session.counts));
+  return [
+    formatCount(sessions.length, 'session'),
+    formatCount(countReps(counts), 'rep'),
+    formatHitRate(getHitRate(counts)),
+  ].join(' · ');
+}
+
+/** Opens on the month of the latest session. Selecting a day narrows the list to that day. */
+export function HistoryCalendar({ sessions }: { sessions: MergedSession[] }): ReactElement {
+  const now = useNow();
+  const firstStartedAt = sessions[0]?.startedAt ?? now;
+  const latestStartedAt = sessions.at(-1)?.startedAt ?? now;
+  const [month, setMonth] = useState(() => startOfMonth(latestStartedAt));
+  const [selectedDay, setSelectedDay] = useState<Date | null>(null);
+
+  const monthSessions = selectSessionsInMonth(sessions, month);
+  const daySessions = selectedDay ? selectSessionsOnDay(monthSessions, selectedDay) : [];
+  const listedSessions = daySessions.length > 0 ? daySessions : monthSessions;
+
+  function moveMonth(step: 1 | -1): void {
+    setMonth(addMonths(month, step));
+    setSelectedDay(null);
+  }
+
+  return (
+    <ScrollBody contentContainerClassName="pt-1">
+      <Card className="gap-2 p-1.5">
+        <View className="flex-row items-center pt-1">
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous month"
+            disabled={month <= startOfMonth(firstStartedAt)}
+            onPress={() => moveMonth(-1)}
+          />
+          <View className="flex-1">
+            <Text role="heading" aria-live="polite" variant="heading" className="text-center">
+              {format(month, 'MMMM yyyy')}
+            </Text>
+            <Text variant="caption" className="text-center">
+              {describeTotals(monthSessions)}
+            </Text>
+          </View>
+          <IconButton
+            icon={ChevronRight}
+            label="Next month"
+            disabled={month >= startOfMonth(max([now, latestStartedAt]))}
+            onPress={() => moveMonth(1)}
+          />
+        </View>
+        <CalendarGrid
+          month={month}
+          sessions={monthSessions}
+          now={now}
+          selectedDay={selectedDay}
+          onSelectDay={setSelectedDay}
+        />
+      </Card>
+      {[...listedSessions].reverse().map((session) => (
+        <SessionCard key={session.id} session={session} now={now} />
+      ))}
+    </ScrollBody>
+  );
+}
