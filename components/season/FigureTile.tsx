@@ -1,0 +1,38 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, PressableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+interface FigureTileProps {
+  label: string;
+  value: string;
+  onPress?: () => void;
+}
+
+/** Grows to share a wrapping row with other tiles. */
+export function FigureTile({ label, value, onPress }: FigureTileProps): ReactElement {
+  const cardProps = { 'aria-label': `${label}: ${value}`, className: 'grow px-3 py-2.5' };
+  const content = (
+    <>
+      <View className="flex-row items-center justify-between">
+        <Text variant="figure" className="text-[28px] leading-[34px]">
+          {value}
+        </Text>
+        {onPress && <Icon as={ChevronRight} color="mutedForeground" size={16} />}
+      </View>
+      <Text variant="caption">{label}</Text>
+    </>
+  );
+  return onPress ? (
+    <PressableCard {...cardProps} onPress={onPress}>
+      {content}
+    </PressableCard>
+  ) : (
+    <Card {...cardProps} accessible>
+      {content}
+    </Card>
+  );
+}
