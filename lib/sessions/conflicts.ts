@@ -1,4 +1,5 @@
-import { compareStrings } from '@/lib/text/compareStrings';
+import isEqual from 'lodash/isEqual';
+
 import type { Rep } from '@/types/rep';
 import type { Session, StoredSession } from '@/types/session';
 import type { Target } from '@/types/target';
@@ -15,17 +16,32 @@ export function resolveRep(stored: Rep, incoming: Rep): Rep {
   return isUnchanged ? stored : { ...stored, deleted, isOwnRep, loggedBy };
 }
 
-/** The latest non-null `endedAt` wins. */
+/**
+ * The latest non-null `endedAt` wins. So does the earliest `startedAt`, because a phone that ends a
+ * placeholder knows only its earliest rep.
+ */
 export function resolveSession(stored: StoredSession, incoming: Session): StoredSession {
-  const { startedAt, endedAt } = incoming;
-  if (stored.isPlaceholder) return { ...stored, startedAt, endedAt, isPlaceholder: false };
-  return (endedAt ?? '') > (stored.endedAt ?? '') ? { ...stored, endedAt } : stored;
+  const isStartEarlier = stored.isPlaceholder || incoming.startedAt < stored.startedAt;
+  const isEndLater = (incoming.endedAt ?? '') > (stored.endedAt ?? '');
+  if (!isStartEarlier && !isEndLater) return stored;
+  return {
+    ...stored,
+    startedAt: isStartEarlier ? incoming.startedAt : stored.startedAt,
+    endedAt: isEndLater ? incoming.endedAt : stored.endedAt,
+    isPlaceholder: false,
+  };
 }
 
-/** The highest `(revision, updatedBy)` wins, and `order` stays local. */
+/**
+ * The highest `revision` wins, and `order` stays local. The server decides between edits of one
+ * revision, so its copy wins a tie: a stored `updatedBy` may date from an earlier sharing and cannot
+ * be compared. A copy without `updatedBy`, as in a backup, loses a tie.
+ */
 export function resolveTarget(stored: Target, incoming: Target): Target {
-  const precedence =
-    incoming.revision - stored.revision ||
-    compareStrings(incoming.updatedBy ?? '', stored.updatedBy ?? '');
-  return precedence > 0 ? { ...incoming, order: stored.order } : stored;
+  const hasPrecedence =
+    incoming.revision === stored.revision
+      ? incoming.updatedBy !== null
+      : incoming.revision > stored.revision;
+  const replacement = { ...incoming, order: stored.order };
+  return hasPrecedence && !isEqual(replacement, stored) ? replacement : stored;
 }
