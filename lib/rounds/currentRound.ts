@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+
 import type { GroupExclusion } from '@/types/logSelection';
 import type { Outcome } from '@/types/outcome';
 import type { Rep } from '@/types/rep';
@@ -26,14 +28,18 @@ export function getCurrentRound(
   exclusions: readonly GroupExclusion[],
 ): Round {
   const groups = targets.filter(({ kind }) => kind === 'group');
-  const lastRepAtByGroupId = new Map(reps.map((rep) => [rep.targetId, rep.at]));
+  const repsByGroupId = groupBy(reps, (rep) => rep.targetId);
   const outcomeByGroupId = new Map<string, Outcome>();
   let number = 1;
 
   function wasOnFloor({ id, archived, createdAt }: Target, timestamp: string): boolean {
+    const firstRep = repsByGroupId[id]?.at(0);
+    const lastRep = repsByGroupId[id]?.at(-1);
+    // `createdAt` follows the first rep when it came from a clock that runs ahead.
+    const wasCreated = createdAt <= timestamp || (!!firstRep && firstRep.at <= timestamp);
     // Archiving has no timestamp, so an archived group counts until its last rep.
-    const wasArchived = archived && timestamp > (lastRepAtByGroupId.get(id) ?? '');
-    return createdAt <= timestamp && !wasArchived && !isExcludedAt(exclusions, id, timestamp);
+    const wasArchived = archived && (!lastRep || lastRep.at < timestamp);
+    return wasCreated && !wasArchived && !isExcludedAt(exclusions, id, timestamp);
   }
 
   function isRoundComplete(floorGroups: Target[]): boolean {

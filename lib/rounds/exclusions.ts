@@ -17,7 +17,9 @@ export function selectSessionExclusions(
   previousSessionEndsAt: string | null,
 ): GroupExclusion[] {
   return exclusions
-    .filter((exclusion) => exclusion.startedAt >= startedAt || isWithinLeadTime(exclusion, startedAt))
+    .filter(
+      (exclusion) => exclusion.startedAt >= startedAt || isWithinLeadTime(exclusion, startedAt),
+    )
     .filter((exclusion) => !previousSessionEndsAt || exclusion.startedAt > previousSessionEndsAt);
 }
 

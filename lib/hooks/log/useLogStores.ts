@@ -14,12 +14,10 @@ interface LogStores {
 }
 
 const getStoreFactory = memoize((services: ServiceContext) =>
-  memoize(
-    (folderId: string): LogStores => ({
-      selectionStore: createSelectionStore(),
-      tapStore: createTapStore((reps) => deleteReps(services, { folderId, reps })),
-    }),
-  ),
+  memoize((folderId: string): LogStores => ({
+    selectionStore: createSelectionStore(),
+    tapStore: createTapStore((reps) => deleteReps(services, { folderId, reps })),
+  })),
 );
 
 /** The active folder's stores. They outlive the screen, so switching folders loses no unsaved tap. */

@@ -6,6 +6,7 @@ import { useActiveFolder, useSettings } from '@/lib/hooks/useSettings';
 import { formatTapSubject } from '@/lib/rounds/tapSubject';
 import { logRemainingHits } from '@/lib/services/logRemainingHits';
 import { logReps, type LogRepsResult } from '@/lib/services/logReps';
+import { enqueueCardReveals } from '@/stores/cardRevealStore';
 import type { Outcome } from '@/types/outcome';
 import type { Rep } from '@/types/rep';
 
@@ -39,7 +40,8 @@ export function useTapActions(
     const tappedAt = services.getNow();
 
     async function saveReps(): Promise<Rep[]> {
-      const { reps } = await writeReps(tappedAt);
+      const { reps, newCards } = await writeReps(tappedAt);
+      enqueueCardReveals(newCards);
       const loggedTargetIds = reps.map((rep) => rep.targetId);
       const subject = formatTapSubject(allTargets, loggedTargetIds);
       AccessibilityInfo.announceForAccessibility(`${labels[outcome]} logged for ${subject}`);

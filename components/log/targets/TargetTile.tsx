@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { formatHitRate } from '@/lib/text/format';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+import type { TargetKind } from '@/types/target';
+
+const TILE_CLASSES =
+  'min-h-12 flex-row items-center gap-2 rounded-[14px] border px-3 py-1 active:opacity-70';
+
+interface TargetTileProps extends PressableProps {
+  name: string;
+  hitRate: number | null;
+  isActive: boolean;
+}
+
+export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      aria-valuetext={hitRate === null ? undefined : formatHitRate(hitRate)}
+      aria-selected={isActive}
+      className={mergeClasses(
+        TILE_CLASSES,
+        isActive
+          ? 'border-2 border-accent bg-selected px-[11px] py-[3px]'
+          : 'border-border bg-card',
+      )}
+      {...props}
+    >
+      <Text variant="label" className="flex-1 leading-[19px]" maxFontSizeMultiplier={1.5}>
+        {name}
+      </Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {formatHitRate(hitRate)}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function AddTargetTile({ kind }: { kind: TargetKind }): ReactElement {
+  const label = `Add ${kind}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={mergeClasses(TILE_CLASSES, 'border-dashed border-muted-foreground/40')}
+      onPress={() => router.navigate(`/target-editor?kind=${kind}`)}
+    >
+      <Icon as={Plus} color="accent" size={18} />
+      <Text variant="label" className="flex-1 text-accent" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
