@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { closeScreen } from '@/components/layout/closeScreen';
-import { DiscardChangesDialog } from '@/components/layout/DiscardChangesDialog';
 import { ModalFrame } from '@/components/layout/ModalFrame';
 import { useShowError } from '@/components/log/useShowError';
 import { Button } from '@/components/ui/button';
@@ -47,7 +46,9 @@ export function TargetEditor({ kind, target, targets }: TargetEditorProps): Reac
   const [isFinished, setIsFinished] = useState(false);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(createTargetInputSchema(targets, target?.id)),
-    defaultValues: { name: target?.name ?? '', note: target?.note ?? '' },
+    // `target` can reload while the form is open, which must not replace typed text.
+    values: { name: target?.name ?? '', note: target?.note ?? '' },
+    resetOptions: { keepDirtyValues: target !== undefined },
   });
   const typedName = useWatch({ control, name: 'name' });
 
@@ -75,6 +76,7 @@ export function TargetEditor({ kind, target, targets }: TargetEditorProps): Reac
   return (
     <ModalFrame
       title={getTitle(kind, target)}
+      hasUnsavedChanges={formState.isDirty && !isFinished}
       footer={
         <View className="flex-row gap-2">
           {!target && (
@@ -117,7 +119,6 @@ export function TargetEditor({ kind, target, targets }: TargetEditorProps): Reac
         placeholder={PLACEHOLDERS[kind].note}
         multiline
       />
-      <DiscardChangesDialog hasUnsavedChanges={formState.isDirty && !isFinished} />
     </ModalFrame>
   );
 }

@@ -15,15 +15,8 @@ interface TargetsLoaderProps {
 
 /** Shows a modal's loading or error state until the active folder's targets are available. */
 export function TargetsLoader({ title, children }: TargetsLoaderProps): ReactElement {
-  const {
-    data: targets,
-    error,
-    isStale,
-    isFetchedAfterMount,
-    refetch,
-  } = useTargets(useActiveFolder().id);
-  // A form takes its default values once, so it must not start from an outdated cache entry.
-  if (targets && (isFetchedAfterMount || !isStale)) return children(targets);
+  const { data: targets, error, refetch } = useTargets(useActiveFolder().id);
+  if (targets) return children(targets);
 
   return (
     <ModalFrame title={title}>

@@ -1,0 +1,20 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { TargetKind } from '@/types/target';
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Taps an outcome button (`'Hit'`), a floor cell (`'Hit, Center'`) or the large button. */
+export async function tapOutcome(page: Page, label: string, tapCount = 1) {
+  await getButton(page, label).click({ clickCount: tapCount });
+}
+
+/** Adds a skill or group from the four-button view, which makes it the active one. */
+export async function addTarget(page: Page, kind: TargetKind, name: string) {
+  await getButton(page, `Add ${kind}`).click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
+  await getButton(page, 'Save').click();
+  await expect(page.getByLabel(`${name} this session: `)).toBeVisible();
+}
