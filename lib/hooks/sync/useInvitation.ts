@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
-import { useLocalQuery } from '@/lib/hooks/useLocalQuery';
 import { queryKeys } from '@/lib/queryKeys';
 import { getPollRetryDelayMs } from '@/lib/sync/backoff';
-import { getInvitation, removeMember, renewInvitation, replaceCode } from '@/lib/sync/invitations';
+import { removeMember, renewInvitation, replaceCode } from '@/lib/sync/invitations';
 import type { Folder } from '@/types/folder';
 import type { Invitation } from '@/types/sync';
 
+import { useStoredInvitation } from './useSharingData';
 import { useSyncContext } from './useSync';
 
 interface InvitationControls {
@@ -20,9 +20,7 @@ interface InvitationControls {
 /** The stored invitation, whose expiry is renewed when the owner's screen mounts or reconnects. */
 export function useInvitation({ id: folderId, sharing }: Folder): InvitationControls {
   const context = useSyncContext();
-  const { data: invitation } = useLocalQuery(queryKeys.folder(folderId, 'invitation'), (services) =>
-    getInvitation(services, folderId),
-  );
+  const { data: invitation } = useStoredInvitation(folderId);
   const { refetch } = useQuery({
     queryKey: queryKeys.remote(sharing?.remoteId ?? folderId, 'invitation'),
     queryFn: () => renewInvitation(context, folderId).then(() => null),
