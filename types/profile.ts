@@ -29,3 +29,14 @@ export const DEFAULT_LABELS: OutcomeLabels = {
   building_fall: 'Building fall',
   major_fall: 'Major fall',
 };
+
+const SUNDAY = 0;
+const MAY = 4;
+
+export const DEFAULT_SETTINGS = {
+  weekStart: SUNDAY,
+  seasonStartMonth: MAY,
+  labels: DEFAULT_LABELS,
+  hideDubiousCards: false,
+  isFloorViewEnabled: false,
+} satisfies Partial<Profile>;

@@ -11,7 +11,7 @@ import type { Folder, FolderWithSummary } from '@/types/folder';
 import type { ServiceContext } from './context';
 import { RuleViolationError } from './errors';
 
-const DEFAULT_FOLDER_NAME = 'My Practice';
+export const DEFAULT_FOLDER_NAME = 'My Practice';
 
 async function insertFolder(
   context: ServiceContext,

@@ -5,13 +5,10 @@ import { enqueueChanges } from '@/lib/storage/syncQueue';
 import { enqueueUnshareRequest } from '@/lib/storage/unshareRequests';
 import { displayNameSchema, labelsSchema } from '@/lib/text/inputSchemas';
 import type { Folder } from '@/types/folder';
-import { DEFAULT_LABELS, type Profile } from '@/types/profile';
+import { DEFAULT_SETTINGS, type Profile } from '@/types/profile';
 
 import type { ServiceContext } from './context';
 import { insertDefaultFolder } from './folders';
-
-const SUNDAY = 0;
-const MAY = 4;
 
 export interface ProfileState {
   profile: Profile;
@@ -41,11 +38,7 @@ export function createProfile(
       deviceId: context.createUuid(),
       displayName: displayNameSchema.parse(input.displayName),
       mode: input.mode,
-      weekStart: SUNDAY,
-      seasonStartMonth: MAY,
-      labels: DEFAULT_LABELS,
-      hideDubiousCards: false,
-      isFloorViewEnabled: false,
+      ...DEFAULT_SETTINGS,
       activeFolderId: folder.id,
       lastBackupAt: null,
     };
