@@ -1,3 +1,5 @@
+import { subYears } from 'date-fns/subYears';
+
 import { awardCards } from '@/lib/services/cards';
 import type { ServiceContext } from '@/lib/services/context';
 import { renameFolder } from '@/lib/services/folders';
@@ -34,9 +36,11 @@ export async function storeDataSet(
   await renameFolder(services, { folderId, name: dataSet.folderName });
   if (labels) await updateProfile(services, { labels });
 
+  // Rounds count a group from its `createdAt`, which must therefore precede every generated rep.
+  const backdatedServices = { ...services, getNow: (): Date => subYears(services.getNow(), 20) };
   async function createTargets(kind: TargetKind, names: string[], note = ''): Promise<string[]> {
     const targets = names.map((name, index) =>
-      createTarget(services, { folderId, kind, name, note: index === 0 ? note : '' }),
+      createTarget(backdatedServices, { folderId, kind, name, note: index === 0 ? note : '' }),
     );
     return (await Promise.all(targets)).map((target) => target.id);
   }
