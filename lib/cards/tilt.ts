@@ -1,4 +1,7 @@
-import type { TiltReading } from '@/lib/device/deviceServices';
+interface Vector {
+  x: number;
+  y: number;
+}
 
 export const MAX_TILT_DEGREES = 16;
 
@@ -11,10 +14,7 @@ export function clampTilt(value: number): number {
 }
 
 /** Returns how far `reading` is from `baseline` on each axis, from -1 to 1. */
-export function calculateTilt(
-  reading: TiltReading,
-  baseline: TiltReading,
-): { x: number; y: number } {
+export function calculateTilt(reading: Vector, baseline: Vector): Vector {
   return {
     x: clampTilt((reading.x - baseline.x) / MAX_GRAVITY_CHANGE),
     y: clampTilt((reading.y - baseline.y) / MAX_GRAVITY_CHANGE),
