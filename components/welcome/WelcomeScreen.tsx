@@ -33,7 +33,7 @@ export function WelcomeScreen({ isInvited }: WelcomeScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { mutate, error, isPending, isSuccess } = useServiceMutation(createProfile);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<z.infer<typeof welcomeFormSchema>>({
     resolver: zodResolver(welcomeFormSchema),
     defaultValues: { displayName: '', mode: 'athlete' },
   });
