@@ -3,9 +3,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/components/App';
+import { getApiBaseUrl } from '@/lib/api/baseUrl';
 import { nativeDevice } from '@/lib/device/native/nativeDevice';
 
-const api = { baseUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000' };
+const api = { baseUrl: getApiBaseUrl() };
 
 void SplashScreen.preventAutoHideAsync();
 

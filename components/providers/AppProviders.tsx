@@ -3,11 +3,12 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorScreen } from '@/components/layout/ErrorScreen';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { ToastProvider } from '@/components/ui/toast';
+import type { ApiConfig } from '@/lib/api/ApiClient';
 import { DeviceContext } from '@/lib/device/DeviceContext';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 
-import { ApiConfigContext, type ApiConfig } from './ApiConfigContext';
 import { ServicesProvider } from './ServicesProvider';
+import { SyncProvider } from './SyncProvider';
 
 /** What each entry point passes to the app. */
 export interface AppDependencies {
@@ -22,15 +23,15 @@ export function AppProviders({
 }: PropsWithChildren<AppDependencies>): ReactElement {
   return (
     <DeviceContext value={device}>
-      <ApiConfigContext value={api}>
-        <ServicesProvider
-          device={device}
-          loadingScreen={<LoadingScreen />}
-          renderErrorScreen={(error, retry) => <ErrorScreen error={error} retry={retry} />}
-        >
+      <ServicesProvider
+        device={device}
+        loadingScreen={<LoadingScreen />}
+        renderErrorScreen={(error, retry) => <ErrorScreen error={error} retry={retry} />}
+      >
+        <SyncProvider api={api}>
           <ToastProvider>{children}</ToastProvider>
-        </ServicesProvider>
-      </ApiConfigContext>
+        </SyncProvider>
+      </ServicesProvider>
     </DeviceContext>
   );
 }

@@ -31,9 +31,7 @@ export function ModePicker({ value, onChange }: ModePickerProps): ReactElement {
           onPress={() => onChange(mode)}
           className={mergeClasses(
             'flex-1 gap-2',
-            mode === value
-              ? 'border-2 border-accent bg-selected py-[13px] pl-[13px] pr-px'
-              : 'py-3.5 pl-3.5 pr-0.5',
+            mode === value ? 'border-2 border-accent bg-selected p-[13px] pr-[7px]' : 'p-3.5 pr-2',
           )}
         >
           <Icon as={icon} color="accent" size={24} />
@@ -41,7 +39,9 @@ export function ModePicker({ value, onChange }: ModePickerProps): ReactElement {
             <Text variant="heading" maxFontSizeMultiplier={1.6}>
               {label}
             </Text>
-            <Text variant="caption">{description}</Text>
+            <Text variant="caption" className="text-xs">
+              {description}
+            </Text>
           </View>
         </PressableCard>
       ))}

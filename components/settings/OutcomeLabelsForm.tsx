@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { OutcomeIcon } from '@/components/ui/outcome-icon';
@@ -36,23 +37,25 @@ export function OutcomeLabelsForm(): ReactElement {
         Use your gym’s words. They show on buttons, stats, cards and exports. Your hit rate stays
         the same.
       </Text>
-      {OUTCOMES.map((outcome, index) => {
-        const nextOutcome = OUTCOMES[index + 1];
-        return (
-          <FormTextField
-            key={outcome}
-            control={control}
-            name={outcome}
-            dependentFields={[...OUTCOMES]}
-            label={DEFAULT_LABELS[outcome]}
-            labelLeading={<OutcomeIcon outcome={outcome} size={16} />}
-            autoCorrect={false}
-            returnKeyType={nextOutcome ? 'next' : 'done'}
-            submitBehavior={nextOutcome ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={() => (nextOutcome ? setFocus(nextOutcome) : void submitForm())}
-          />
-        );
-      })}
+      <View className="gap-5">
+        {OUTCOMES.map((outcome, index) => {
+          const nextOutcome = OUTCOMES[index + 1];
+          return (
+            <FormTextField
+              key={outcome}
+              control={control}
+              name={outcome}
+              dependentFields={[...OUTCOMES]}
+              label={DEFAULT_LABELS[outcome]}
+              labelLeading={<OutcomeIcon outcome={outcome} size={16} />}
+              autoCorrect={false}
+              returnKeyType={nextOutcome ? 'next' : 'done'}
+              submitBehavior={nextOutcome ? 'submit' : 'blurAndSubmit'}
+              onSubmitEditing={() => (nextOutcome ? setFocus(nextOutcome) : void submitForm())}
+            />
+          );
+        })}
+      </View>
       <Button
         label="Reset to defaults"
         icon={RotateCcw}

@@ -42,7 +42,7 @@ export function WelcomeScreen({ isInvited }: WelcomeScreenProps): ReactElement {
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <KeyboardSafeView>
-        <ScrollBody contentContainerClassName="pb-2 pt-2" alwaysBounceVertical={false}>
+        <ScrollBody contentContainerClassName="pt-2" alwaysBounceVertical={false}>
           {!isKeyboardVisible && <WelcomeHero />}
           <FormTextField
             control={control}

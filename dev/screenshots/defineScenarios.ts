@@ -32,8 +32,8 @@ export function defineScenarios(scenarios: Scenario[]): void {
       await page.waitForTimeout(captureDelayMs ?? DEFAULT_CAPTURE_DELAY_MS);
       await page.screenshot({
         path: path.join(__dirname, 'output', `${name}.${project.name}.png`),
-        // A phone draws no focus ring.
-        style: '* { outline: none !important; }',
+        // A phone draws neither a focus ring nor Metro's refresh indicator.
+        style: '* { outline: none !important; } .__expo_fast_refresh { display: none !important; }',
       });
 
       expect(pageErrors).toEqual([]);
