@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MilestoneCardDetail } from '@/components/cards/MilestoneCardDetail';
+import { MilestoneCardDetail } from '@/components/cards/collection/MilestoneCardDetail';
 import { ModalFrame } from '@/components/layout/ModalFrame';
 
 export default function CardScreen(): ReactElement {

@@ -11,6 +11,8 @@ export interface CardContent {
   pose: PoseName;
   /** The large figure in the top corner. */
   headline: string;
+  /** Says what the headline measures, where the subtitle does not. */
+  headlineCaption?: string;
   badge: string;
   title: string;
   subtitle: string;
@@ -21,15 +23,16 @@ export interface CardContent {
 }
 
 /** Returns the card's text as one label for screen readers. */
-export function describeCard({
-  title,
-  badge,
-  subtitle,
-  stats = [],
-  footnote,
-}: CardContent): string {
-  const statTexts = stats.map(({ label, value }) => `${label} ${value}`);
-  return [title, `${badge} card`, subtitle, ...statTexts, footnote].filter(Boolean).join(', ');
+export function describeCard(content: CardContent): string {
+  const { title, badge, subtitle, headline, headlineCaption, stats = [], footnote } = content;
+  return [
+    title,
+    `${badge} card`,
+    subtitle,
+    ...(headlineCaption ? [`${headline} ${headlineCaption}`] : []),
+    ...stats.map(({ label, value }) => `${label} ${value}`),
+    footnote,
+  ].join(', ');
 }
 
 /** "Jan 9, 2027". A shared card is seen on other days too, so it never says "Today". */

@@ -42,9 +42,16 @@ export function CardArtwork({ content, width, isCompact, tilt }: CardFaceProps):
         <PoseArt pose={content.pose} color={finish.inkColor} />
       </View>
       <View style={[styles.topRow, { paddingHorizontal: 5 * unit, paddingTop: 3 * unit }]}>
-        <CardText variant="display" size={(content.headline.length > 3 ? 13.5 : 16) * unit}>
-          {content.headline}
-        </CardText>
+        <View>
+          <CardText variant="display" size={(content.headline.length > 3 ? 13.5 : 16) * unit}>
+            {content.headline}
+          </CardText>
+          {!isCompact && content.headlineCaption !== undefined && (
+            <CardText variant="label" size={3.2 * unit} style={{ marginTop: -1.5 * unit }}>
+              {content.headlineCaption}
+            </CardText>
+          )}
+        </View>
         {!isCompact && (
           <View
             style={{

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { LockedCardDetail } from '@/components/cards/collection/LockedCardDetail';
+import { CardNotFound } from '@/components/cards/viewer/CardNotFound';
 import { CardViewer } from '@/components/cards/viewer/CardViewer';
 import { CardViewerSkeleton } from '@/components/cards/viewer/CardViewerSkeleton';
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { buildCollection } from '@/lib/cards/collection';
 import { createMilestoneContent } from '@/lib/cards/milestoneContent';
@@ -25,14 +23,5 @@ export function MilestoneCardDetail({ cardId }: { cardId: string }): ReactElemen
   if (collectedCard) return <CardViewer content={createMilestoneContent(collectedCard, labels)} />;
 
   const lockedCard = locked.find(({ card }) => card.id === cardId);
-  if (lockedCard) return <LockedCardDetail lockedCard={lockedCard} />;
-
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="Card not found"
-      message="This card isn’t in the collection."
-      action={{ label: 'See your cards', onPress: () => router.dismissTo('/cards') }}
-    />
-  );
+  return lockedCard ? <LockedCardDetail lockedCard={lockedCard} /> : <CardNotFound />;
 }

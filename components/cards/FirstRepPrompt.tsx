@@ -7,17 +7,20 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 
-export function FirstCardPrompt(): ReactElement {
+interface FirstRepPromptProps {
+  title: string;
+  message: string;
+}
+
+export function FirstRepPrompt({ title, message }: FirstRepPromptProps): ReactElement {
   return (
     <Card className="mb-2 gap-4 pt-6">
       <CardFan cardWidth={96} />
       <View className="gap-1">
         <Text role="heading" variant="heading" className="text-center">
-          Start your collection
+          {title}
         </Text>
-        <Text className="text-center text-muted-foreground">
-          Your first rep earns your first card.
-        </Text>
+        <Text className="text-center text-muted-foreground">{message}</Text>
       </View>
       <Button label="Log a rep" onPress={() => router.navigate('/')} />
     </Card>

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { FirstRepPrompt } from '@/components/cards/FirstRepPrompt';
+import { CardTile, TileGrid, TileGridSkeleton } from '@/components/cards/TileGrid';
+import { Button } from '@/components/ui/button';
+import { ErrorState } from '@/components/ui/error-state';
+import { Text } from '@/components/ui/text';
+import { type StatCard, useStatCardList } from '@/lib/hooks/cards/useStatCards';
+import { useActiveFolder } from '@/lib/hooks/useSettings';
+
+function renderTile({ params, content }: StatCard): ReactElement {
+  return (
+    <CardTile
+      key={JSON.stringify(params)}
+      content={content}
+      onPress={() => router.navigate({ pathname: '/stat-card', params })}
+    />
+  );
+}
+
+export function StatCardGrid(): ReactElement {
+  const folder = useActiveFolder();
+  const { data, isError, refetch } = useStatCardList();
+
+  if (isError) return <ErrorState title="Couldn’t load your stat cards" onRetry={refetch} />;
+  if (!data) return <TileGridSkeleton />;
+
+  const { seasonName, seasonCards, sessionCards } = data;
+  if (sessionCards.length === 0) {
+    return (
+      <FirstRepPrompt
+        title="Put your stats on a card"
+        message="Log a rep in this folder to get cards for your session and your season."
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="caption">
+        Live figures from {folder.name}. The higher the hit rate, the rarer the foil.
+      </Text>
+      {seasonCards.length > 0 && (
+        <TileGrid title={`${seasonName} season`}>{seasonCards.map(renderTile)}</TileGrid>
+      )}
+      <TileGrid title="Recent sessions">{sessionCards.map(renderTile)}</TileGrid>
+      <Button
+        label="See all sessions"
+        variant="secondary"
+        onPress={() => router.navigate('/history')}
+      />
+    </>
+  );
+}
