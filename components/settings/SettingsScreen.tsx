@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { BackupRows } from '@/components/backup/BackupRows';
 import { ExportAllRow } from '@/components/export/ExportAllRow';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
           title="Your data"
           footer="No account, no ads, no tracking. Nothing leaves this phone unless you share it."
         >
+          <BackupRows />
           <ExportAllRow />
         </ListGroup>
         <ListGroup title="About">

@@ -1,0 +1,161 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+
+import { getCardProgress } from '@/lib/services/cards';
+import { deleteReps } from '@/lib/services/deleteReps';
+import { listFolders, renameFolder } from '@/lib/services/folders';
+import { createProfile, deleteAllData } from '@/lib/services/profile';
+import { updateTarget } from '@/lib/services/targets';
+import { offsetTimestamp } from '@/lib/sessions/timestamps';
+import { SyncQueue } from '@/lib/storage/syncQueue';
+import {
+  createBackupText,
+  createSeededServices,
+  readUserData,
+  restoreBackupText,
+} from '@/test/support/backups';
+import { createTestServices, openServices } from '@/test/support/createTestServices';
+import { MemoryStorage } from '@/test/support/MemoryStorage';
+import { expectFiguresToEqualRecount, readRawReps } from '@/test/support/recount';
+import { buildSessionRecords, markFolderShared, storeRecords } from '@/test/support/storeRecords';
+
+test('back up, delete all data and restore gives identical data', async () => {
+  const { services, storage } = await createSeededServices();
+  const text = await createBackupText(services);
+  const expected = await readUserData(storage);
+
+  await deleteAllData(services);
+  await restoreBackupText(services, text);
+
+  expect(await readUserData(storage)).toEqual(expected);
+});
+
+test('the data is also identical when first launch is completed before the restore', async () => {
+  const { services, storage } = await createSeededServices();
+  const text = await createBackupText(services);
+  const expected = await readUserData(storage);
+
+  await deleteAllData(services);
+  await createProfile(services, { displayName: 'Zoë', mode: 'coach' });
+  await restoreBackupText(services, text);
+
+  expect(await readUserData(storage)).toEqual(expected);
+});
+
+test('restoring twice changes no stored value', async () => {
+  const text = await createBackupText((await createSeededServices()).services);
+  const { services, storage, addTarget, logOutcomes } = await createTestServices();
+  await logOutcomes(await addTarget('Lib'), ['hit']);
+  await restoreBackupText(services, text);
+  const expected = new Map(storage.values);
+
+  await restoreBackupText(services, text);
+
+  expect(storage.values).toEqual(expected);
+});
+
+test('restoring an older backup reverts no later change', async () => {
+  const { services, storage, folderId, centerId, latestReps, logOutcomes } =
+    await createSeededServices();
+  const text = await createBackupText(services);
+  await deleteReps(services, { folderId, reps: latestReps });
+  await logOutcomes(centerId, ['bobble']);
+  await renameFolder(services, { folderId, name: 'Varsity' });
+  await updateTarget(services, { folderId, targetId: centerId, name: 'Point' });
+  const expected = await readUserData(storage);
+
+  await restoreBackupText(services, text);
+
+  expect(await readUserData(storage)).toEqual(expected);
+});
+
+test('a rep that is deleted in the backup becomes deleted on the phone', async () => {
+  const { services, storage, folderId, latestReps } = await createSeededServices();
+  const olderStorage = new MemoryStorage(storage.values);
+  await deleteReps(services, { folderId, reps: latestReps });
+
+  await restoreBackupText(openServices(olderStorage), await createBackupText(services));
+
+  expect(readRawReps(olderStorage)).toEqual(readRawReps(storage));
+  await expectFiguresToEqualRecount(olderStorage);
+});
+
+test('only the reps that the user logged count towards cards after a restore', async () => {
+  const { services, folderId } = await createSeededServices();
+  const records = buildSessionRecords('2027-01-01T18:00:00.000Z', 50, { isOwnRep: false });
+  await storeRecords(services, folderId, records);
+  const restored = openServices(new MemoryStorage());
+
+  await restoreBackupText(restored, await createBackupText(services));
+
+  expect((await getCardProgress(restored)).counters.totalReps).toBe(6);
+});
+
+test('a card that both sides hold keeps its earlier award', async () => {
+  const source = await createSeededServices();
+  const { services, addTarget, logOutcomes } = await createTestServices({
+    now: new Date('2027-02-01T18:00:00Z'),
+  });
+  await logOutcomes(await addTarget('Lib'), ['hit']);
+
+  await restoreBackupText(services, await createBackupText(source.services));
+
+  const { earnedCards } = await getCardProgress(source.services);
+  expect((await getCardProgress(services)).earnedCards).toEqual(earnedCards);
+});
+
+test('a shared folder is restored to a new phone as a private copy', async () => {
+  const { services, folderId } = await createSeededServices();
+  await markFolderShared(services, folderId);
+  const restored = openServices(new MemoryStorage());
+
+  await restoreBackupText(restored, await createBackupText(services));
+
+  expect(await listFolders(restored)).toMatchObject([{ id: folderId, sharing: null }]);
+});
+
+describe('into a folder that is shared on this phone', () => {
+  async function createSharedCopy() {
+    const source = await createSeededServices();
+    const services = openServices(new MemoryStorage(source.storage.values));
+    return { source, services, sharing: await markFolderShared(services, source.folderId) };
+  }
+
+  test('the folder stays shared', async () => {
+    const { source, services, sharing } = await createSharedCopy();
+    await restoreBackupText(services, await createBackupText(source.services));
+    expect(await listFolders(services)).toMatchObject([{ sharing }]);
+  });
+
+  test('only the reps that the phone lacked are queued for upload', async () => {
+    const { source, services, sharing } = await createSharedCopy();
+    await source.logOutcomes(source.centerId, ['hit', 'bobble']);
+
+    await restoreBackupText(services, await createBackupText(source.services));
+
+    const scope = { folderId: source.folderId, remoteId: sharing.remoteId };
+    const counts = await services.database.runTransaction((transaction) =>
+      new SyncQueue(transaction, scope, 'pending').readCounts(),
+    );
+    expect(counts).toEqual({ itemCount: 2, repCount: 2 });
+  });
+
+  test.each([
+    { sessionCount: 600, repsPerSession: 1 },
+    { sessionCount: 1, repsPerSession: 20_000 },
+  ])(
+    '$sessionCount sessions of $repsPerSession reps stay within the key limit of a write',
+    async ({ sessionCount, repsPerSession }) => {
+      const { source, services } = await createSharedCopy();
+      for (let index = 0; index < sessionCount; index += 1) {
+        const startedAt = offsetTimestamp('2027-02-01T00:00:00Z', hoursToMilliseconds(24 * index));
+        const records = buildSessionRecords(startedAt, repsPerSession, { outcome: 'bobble' });
+        await storeRecords(source.services, source.folderId, records);
+      }
+
+      await restoreBackupText(services, await createBackupText(source.services));
+
+      const [folder] = await listFolders(services);
+      expect(folder?.summary.repCount).toBe(6 + sessionCount * repsPerSession);
+    },
+  );
+});
