@@ -1,8 +1,12 @@
 import { type AxiosResponse, HttpStatusCode } from 'axios';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { z } from 'zod';
 
 import type { ApiSchemas } from './responseSchemas';
+
+/** The server's longest rate-limit window. */
+const MAX_RETRY_AFTER_MS = hoursToMilliseconds(1);
 
 const errorBodySchema = z.object({ errorCode: z.string() });
 
@@ -19,7 +23,7 @@ function parseRetryAfterMs(headers: AxiosResponse['headers']): number {
   const delayMs = /^\d+$/.test(value)
     ? secondsToMilliseconds(Number(value))
     : Date.parse(value) - Date.parse(String(headers.date));
-  return delayMs > 0 ? delayMs : 0;
+  return delayMs > 0 ? Math.min(delayMs, MAX_RETRY_AFTER_MS) : 0;
 }
 
 /** A request without a valid response. It keeps no reference to the request, which has `deviceId`. */

@@ -7,6 +7,7 @@ import { patchSyncState, readSyncState } from '@/lib/storage/syncState';
 import type { Invitation } from '@/types/sync';
 
 import type { SyncContext } from './context';
+import { downloadNextPage } from './download';
 import { awaitMemberResponse, type Membership, runIfCurrent, runIfShared } from './membership';
 
 const NOT_SHARED_MESSAGE = 'This folder is no longer shared.';
@@ -41,6 +42,8 @@ export function renewInvitation(context: SyncContext, folderId: string): Promise
     if (!request) return;
 
     const { membership, body } = request;
+    // The share request would recreate an erased folder without its records. This call throws first.
+    if (membership.isRegistered) await downloadNextPage(context, membership);
     const response = context.api.shareFolder(membership, body);
     const { memberId, ...invitation } = await awaitMemberResponse(context, membership, response);
     await runIfCurrent(context, membership, async (transaction, folder) => {

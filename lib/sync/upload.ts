@@ -1,4 +1,6 @@
 import type { ServiceContext } from '@/lib/services/context';
+import { readFolder } from '@/lib/storage/folderRepository';
+import { readProfile } from '@/lib/storage/profileRepository';
 import { SyncQueue } from '@/lib/storage/syncQueue';
 import { patchSyncState } from '@/lib/storage/syncState';
 import type { Transaction } from '@/lib/storage/Transaction';
@@ -10,6 +12,7 @@ import { renewInvitation } from './invitations';
 import { MAX_BATCH_SIZE } from './limits';
 import { awaitMemberResponse, type Membership, runIfCurrent, runIfShared } from './membership';
 import { selectRequestItems, sendChanges } from './sendChanges';
+import { getStoredStatus } from './status';
 
 async function prepareRequestItems(
   transaction: Transaction,
@@ -53,24 +56,36 @@ export async function uploadNextItems(
   return true;
 }
 
-/** Moves the folder's failed items back to the pending queue, one batch a transaction. */
+/** Moves up to `maxCount` items from the failed queue to the pending queue. */
+async function requeueFailedItems(
+  transaction: Transaction,
+  membership: Membership,
+  maxCount: number,
+): Promise<void> {
+  const failedQueue = new SyncQueue(transaction, membership, 'failed');
+  const items = await failedQueue.readFirstItems(maxCount);
+  const lastItem = items.at(-1);
+  if (!lastItem) return;
+
+  // A name has no revision, so resending an old one would overwrite a newer one.
+  const { name } = await readFolder(transaction, membership.folderId);
+  const { displayName } = await readProfile(transaction);
+  const changes = items.map(({ change }) => {
+    if (change.kind === 'folderName') return { ...change, name };
+    if (change.kind === 'displayName') return { ...change, displayName };
+    return change;
+  });
+  await failedQueue.removeItemsThrough(lastItem.id);
+  await new SyncQueue(transaction, membership, 'pending').appendChanges(changes);
+}
+
+/** Queues the folder's failed items again, one batch a transaction. */
 export async function retryFailedItems(context: ServiceContext, folderId: string): Promise<void> {
   // The count is read once, because an item can fail again while later ones are still being moved.
-  const counts = await runIfShared(context, folderId, (transaction, membership) =>
-    new SyncQueue(transaction, membership, 'failed').readCounts(),
-  );
-  const failedCount = counts?.itemCount ?? 0;
-  for (let movedCount = 0; movedCount < failedCount; movedCount += MAX_BATCH_SIZE) {
-    await runIfShared(context, folderId, async (transaction, membership) => {
-      const failedQueue = new SyncQueue(transaction, membership, 'failed');
-      const items = await failedQueue.readFirstItems(
-        Math.min(MAX_BATCH_SIZE, failedCount - movedCount),
-      );
-      const lastItem = items.at(-1);
-      if (!lastItem) return;
-      await failedQueue.removeItemsThrough(lastItem.id);
-      const changes = items.map((item) => item.change);
-      await new SyncQueue(transaction, membership, 'pending').appendChanges(changes);
-    });
+  const failedCount = (await getStoredStatus(context, folderId))?.failedCount ?? 0;
+  for (let remainingCount = failedCount; remainingCount > 0; remainingCount -= MAX_BATCH_SIZE) {
+    await runIfShared(context, folderId, (transaction, membership) =>
+      requeueFailedItems(transaction, membership, Math.min(remainingCount, MAX_BATCH_SIZE)),
+    );
   }
 }

@@ -36,6 +36,7 @@ export class FakeApi implements ApiConfig {
   /** Every request that was attempted, failed ones included. */
   readonly requests: FakeRequest[] = [];
   private faultRules: FaultRule[] = [];
+  private readonly holdListeners: ((releaseResponse: () => void) => void)[] = [];
 
   /** Pass another FakeApi's `server` for a second connection that fails independently. */
   constructor(readonly server = new FakeServer()) {}
@@ -47,6 +48,11 @@ export class FakeApi implements ApiConfig {
 
   clearFaults() {
     this.faultRules = [];
+  }
+
+  /** Resolves once the next response is ready, to the function that delivers it to the phone. */
+  holdNextResponse() {
+    return new Promise<() => void>((resolve) => this.holdListeners.push(resolve));
   }
 
   /** The reps of all folders, deleted ones included. */
@@ -66,6 +72,9 @@ export class FakeApi implements ApiConfig {
 
     const response = typeof fault === 'object' ? fault : await this.server.handleRequest(request);
     if (fault === 'lost_response') throw createTimeoutError(config);
+    const holdListener = this.holdListeners.shift();
+    if (holdListener) await new Promise<void>(holdListener);
+
     const { status, data = '', headers = {} } = response;
     const body = typeof data === 'string' ? data : JSON.stringify(data);
     return { status, statusText: '', headers, data: body, config };

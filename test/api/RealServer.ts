@@ -5,12 +5,13 @@ import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { userInfo } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import range from 'lodash/range';
 import shuffle from 'lodash/shuffle';
 
 const HOST = '127.0.0.1';
-const PORTS = range(3200, 3300);
+const TEST_APPLICATION_NAME = 'backspot_test_client';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 const requireServerPackage = createRequire(path.join(SERVER_DIRECTORY, 'package.json'));
@@ -23,34 +24,47 @@ function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-async function runAdminQuery(sql: string, values: string[] = []) {
+async function connectToDatabase(databaseName: string) {
   const { Client } = requireServerPackage('pg');
-  const client = new Client({ connectionString: getDatabaseUrl('postgres') });
+  const connectionString = getDatabaseUrl(databaseName);
+  const client = new Client({ connectionString, application_name: TEST_APPLICATION_NAME });
   await client.connect();
+  return client;
+}
+
+async function runAdminQuery(sql: string, values: string[] = []) {
+  const client = await connectToDatabase('postgres');
   try {
-    return await client.query(sql, values);
+    await client.query(sql, values);
   } finally {
     await client.end();
   }
 }
 
 /** Below the ephemeral range, so no outgoing connection takes the port between two restarts. */
-async function findFreePort() {
-  for (const port of shuffle(PORTS)) {
+async function findFreePort(ports: number[]) {
+  for (const port of shuffle(ports)) {
     const isFree = await new Promise((resolve) => {
       const listener = createServer().on('error', () => resolve(false));
       listener.listen(port, HOST, () => listener.close(() => resolve(true)));
     });
     if (isFree) return port;
   }
-  throw new Error(`No port from ${PORTS[0]} to ${PORTS.at(-1)} is free`);
+  throw new Error(`No port from ${ports[0]} to ${ports.at(-1)} is free`);
 }
 
 /** The sync server as a child process with a database of its own. */
 export class RealServer {
   private readonly databaseName = `backspot_app_test_${randomBytes(4).toString('hex')}`;
+  private readonly ports: number[];
+  private readonly corsOrigins: string;
   private port: number | undefined;
   private child: ChildProcess | undefined;
+
+  constructor({ ports = range(3200, 3300), corsOrigins = '' } = {}) {
+    this.ports = ports;
+    this.corsOrigins = corsOrigins;
+  }
 
   get baseUrl() {
     return `http://${HOST}:${this.port}`;
@@ -58,7 +72,7 @@ export class RealServer {
 
   /** Creates the database on the first call. A later call reuses the database and the port. */
   async startProcess() {
-    this.port ??= await findFreePort();
+    this.port ??= await findFreePort(this.ports);
     const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
       cwd: SERVER_DIRECTORY,
       env: {
@@ -66,6 +80,7 @@ export class RealServer {
         DATABASE_URL: getDatabaseUrl(this.databaseName),
         HOST,
         PORT: String(this.port),
+        CORS_ORIGINS: this.corsOrigins,
         LOG_LEVEL: 'info',
       },
     });
@@ -89,13 +104,26 @@ export class RealServer {
     if (this.child?.kill('SIGKILL')) await once(this.child, 'exit');
   }
 
-  /** Terminates the connections to this server's database and returns how many there were. */
-  async terminateConnections(): Promise<number> {
-    const { rowCount } = await runAdminQuery(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1',
-      [this.databaseName],
+  /** Terminates the server's connections to its database, and no others. */
+  async terminateConnections() {
+    await runAdminQuery(
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = $1 and application_name <> $2`,
+      [this.databaseName, TEST_APPLICATION_NAME],
     );
-    return rowCount;
+  }
+
+  /** Blocks writes of reps, which holds a request inside its transaction until `release`. */
+  async lockRepsTable() {
+    const client = await connectToDatabase(this.databaseName);
+    await client.query('begin; lock table reps in share mode');
+    const blockedQuery = "select from pg_locks where relation = 'reps'::regclass and not granted";
+    return {
+      waitForBlockedWriter: async () => {
+        while ((await client.query(blockedQuery)).rowCount === 0) await setTimeout(10);
+      },
+      release: () => client.end(),
+    };
   }
 
   async killAndDropDatabase() {
