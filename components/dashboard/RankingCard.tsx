@@ -22,7 +22,7 @@ export function RankingCard({ ranking }: { ranking: Ranking }): ReactElement {
     <Card className="gap-2.5 pb-1.5">
       <CardHeading
         title={getTitle(rows)}
-        trailing={hasArrows && <Text variant="caption">Arrows: change in latest session</Text>}
+        trailing={hasArrows && <Text variant="caption">Change vs. previous session</Text>}
       />
       <View>
         {rankedRows.map((row, index) => (

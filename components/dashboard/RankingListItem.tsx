@@ -80,7 +80,7 @@ export function RankingListItem({ row, rank }: RankingListItemProps): ReactEleme
           <DeltaIndicator delta={delta} />
         </View>
       )}
-      <HitRate value={hitRate} size="row" muted={!rank} className="min-w-[52px] text-right" />
+      <HitRate value={hitRate} size="row" muted={!rank} className="min-w-[54px] text-right" />
     </Pressable>
   );
 }

@@ -44,7 +44,7 @@ export function HeatmapCell({ label, counts }: HeatmapCellProps): ReactElement {
     <View
       accessible
       aria-label={`${label}: ${figures}`}
-      className={mergeClasses('min-h-11 grow items-center justify-center rounded-[10px]', fill)}
+      className={mergeClasses('min-h-11 items-center justify-center rounded-[10px]', fill)}
     >
       <Text variant="figure" className={mergeClasses('text-[20px]', text)}>
         {hitRate ?? '—'}

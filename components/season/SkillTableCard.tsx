@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, CardHeading } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
 import type { SkillTable } from '@/lib/stats/skillTable';
 
 import { HeatmapCell, HeatmapLegend } from './HeatmapCell';
@@ -12,49 +13,56 @@ import { getColumnsPerSection } from './skillColumns';
 /** The screen's padding and the card's padding and border, on both sides. */
 const HORIZONTAL_INSET = 66;
 const NAME_COLUMN_WIDTH = 92;
-const MAX_FONT_SCALE = 1.4;
+/** What two lines of the name column hold. */
+const MAX_NAME_COLUMN_LENGTH = 20;
 
 interface TableSectionProps {
   table: SkillTable;
   startIndex: number;
   columnCount: number;
-  /** 0 hides the group names. */
-  nameWidth: number;
+  showsGroupNames: boolean;
+  /** With 0, each group's name is above its cells. */
+  nameColumnWidth: number;
 }
 
 function TableSection({
   table,
   startIndex,
   columnCount,
-  nameWidth,
+  showsGroupNames,
+  nameColumnWidth,
 }: TableSectionProps): ReactElement {
   const endIndex = startIndex + columnCount;
   const columnStyle = { width: `${100 / columnCount}%` } as const;
+  const hasNameColumn = nameColumnWidth > 0;
   return (
     <View className="gap-1">
-      <View aria-hidden className="flex-row items-end" style={{ marginLeft: nameWidth }}>
-        {table.skills.slice(startIndex, endIndex).map((skill) => (
-          <Text
-            key={skill.id}
-            variant="caption"
-            className="px-0.5 text-center text-xs"
-            style={columnStyle}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {skill.name}
-          </Text>
-        ))}
+      <View aria-hidden style={{ marginLeft: nameColumnWidth }}>
+        <View className="-mx-0.5 flex-row items-end">
+          {table.skills.slice(startIndex, endIndex).map(({ id, name }) => (
+            <Text
+              key={id}
+              variant="caption"
+              className="px-0.5 text-center text-xs"
+              style={columnStyle}
+            >
+              {name}
+            </Text>
+          ))}
+        </View>
       </View>
       {table.rows.map(({ group, cells }) => (
-        <View key={group.id} className="flex-row">
-          {nameWidth > 0 && (
-            <View aria-hidden className="justify-center pr-1" style={{ width: nameWidth }}>
-              <Text className="font-semibold text-sm" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {group.name}
-              </Text>
-            </View>
+        <View key={group.id} className="flex-row flex-wrap items-center">
+          {showsGroupNames && (
+            <Text
+              aria-hidden
+              className="py-1 pr-2 font-semibold text-sm"
+              style={{ width: hasNameColumn ? nameColumnWidth : '100%' }}
+            >
+              {group.name}
+            </Text>
           )}
-          <View className="flex-1 flex-row">
+          <View className="-mx-0.5 grow basis-1/2 flex-row">
             {cells.slice(startIndex, endIndex).map(({ skill, counts }) => (
               <View key={skill.id} className="px-0.5" style={columnStyle}>
                 <HeatmapCell label={`${group.name}, ${skill.name}`} counts={counts} />
@@ -74,12 +82,14 @@ interface SkillTableCardProps {
 }
 
 export function SkillTableCard({ table, isSingleGroup }: SkillTableCardProps): ReactElement {
-  const dimensions = useWindowDimensions();
-  const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
-  const nameWidth = isSingleGroup ? 0 : NAME_COLUMN_WIDTH * fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
+  const hasLongName = table.rows.some(({ group }) => group.name.length > MAX_NAME_COLUMN_LENGTH);
+  const nameColumnWidth =
+    isSingleGroup || isNarrow || hasLongName ? 0 : NAME_COLUMN_WIDTH * fontScale;
   const columnCount = getColumnsPerSection(
     table.skills.map(({ name }) => name),
-    dimensions.width - HORIZONTAL_INSET - nameWidth,
+    width - HORIZONTAL_INSET - nameColumnWidth,
     fontScale,
   );
   return (
@@ -91,7 +101,8 @@ export function SkillTableCard({ table, isSingleGroup }: SkillTableCardProps): R
           table={table}
           startIndex={startIndex}
           columnCount={columnCount}
-          nameWidth={nameWidth}
+          showsGroupNames={!isSingleGroup}
+          nameColumnWidth={nameColumnWidth}
         />
       ))}
       <HeatmapLegend />

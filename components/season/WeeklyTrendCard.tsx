@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { LineChart } from '@/components/charts/LineChart';
 import { buildWeeklyChart } from '@/components/charts/trendCharts';
 import { Card } from '@/components/ui/card';
-import { HitRate } from '@/components/ui/hit-rate';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatSeasonMonths } from '@/lib/stats/seasonLabels';
 import type { TimeRange } from '@/lib/stats/timeRanges';
 import type { TrendPoint } from '@/lib/stats/trend';
+import { formatHitRate } from '@/lib/text/format';
 
 interface WeeklyTrendCardProps {
   range: TimeRange;
@@ -24,13 +24,15 @@ function HitRateChange({ trend }: Pick<WeeklyTrendCardProps, 'trend'>): ReactEle
     <View aria-hidden className="flex-row items-center gap-1">
       {trend.length > 1 && (
         <>
-          <Text variant="figure" className="text-[38px] leading-[44px] text-muted-foreground">
+          <Text variant="figure" className="text-[32px] leading-[40px] text-muted-foreground">
             {trend[0]?.hitRate}
           </Text>
-          <Icon as={ArrowRight} color="mutedForeground" strokeWidth={2.5} />
+          <Icon as={ArrowRight} color="mutedForeground" size={18} strokeWidth={3} />
         </>
       )}
-      <HitRate value={trend.at(-1)?.hitRate ?? null} size="medium" />
+      <Text variant="figure" className="text-[32px] leading-[40px]">
+        {formatHitRate(trend.at(-1)?.hitRate ?? null)}
+      </Text>
     </View>
   );
 }

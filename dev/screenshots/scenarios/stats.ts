@@ -1,9 +1,19 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
 import { defineScenarios, enableFault } from '../defineScenarios';
 
+const LOAD_TIMEOUT_MS = 20_000;
+
+async function waitForFigures(page: Page): Promise<void> {
+  await page.getByRole('heading').first().waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0, {
+    timeout: LOAD_TIMEOUT_MS,
+  });
+}
+
 async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await waitForFigures(page);
   await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
     heading.style.scrollMarginTop = '28px';
     heading.scrollIntoView();
@@ -13,18 +23,20 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
 async function reopenAfterDays(page: Page, dayCount: number): Promise<void> {
   await page.clock.setSystemTime(addDays(new Date(), dayCount));
   await page.reload();
+  await waitForFigures(page);
 }
 
 async function openTopRankedRow(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'All-time' }).click();
   await page.getByRole('button', { name: 'rank 1,' }).click();
+  await page.getByText('Hit rate by week').waitFor();
 }
 
 defineScenarios([
-  { name: 'dashboard-empty', route: '/dashboard', sample: 'empty' },
-  { name: 'dashboard-one-rep', route: '/dashboard', sample: 'one-rep' },
-  { name: 'dashboard-athlete', route: '/dashboard', sample: 'athlete' },
-  { name: 'dashboard-coach', route: '/dashboard', sample: 'coach' },
+  { name: 'dashboard-empty', route: '/dashboard', sample: 'empty', steps: waitForFigures },
+  { name: 'dashboard-one-rep', route: '/dashboard', sample: 'one-rep', steps: waitForFigures },
+  { name: 'dashboard-athlete', route: '/dashboard', sample: 'athlete', steps: waitForFigures },
+  { name: 'dashboard-coach', route: '/dashboard', sample: 'coach', steps: waitForFigures },
   {
     name: 'dashboard-ranking',
     route: '/dashboard',
@@ -44,27 +56,36 @@ defineScenarios([
     steps: async (page) => {
       await page.getByRole('tab', { name: 'All-time' }).click();
       await page.getByRole('button', { name: 'Tick-tock' }).click();
-      await page.getByRole('slider', { name: 'Hit rate by session' }).click();
     },
+  },
+  {
+    name: 'dashboard-trend-point',
+    route: '/dashboard',
+    sample: 'athlete',
+    steps: (page) => page.getByRole('slider', { name: 'Hit rate by session' }).click(),
   },
   {
     name: 'dashboard-empty-range',
     route: '/dashboard',
     sample: 'athlete',
     steps: (page) => reopenAfterDays(page, 2),
-    captureDelayMs: 2000,
   },
-  { name: 'dashboard-long-names', route: '/dashboard', sample: 'long-names' },
+  {
+    name: 'dashboard-long-names',
+    route: '/dashboard',
+    sample: 'long-names',
+    steps: waitForFigures,
+  },
   {
     name: 'dashboard-long-names-ranking',
     route: '/dashboard',
     sample: 'long-names',
     steps: (page) => scrollToHeading(page, 'Groups'),
   },
-  { name: 'season-empty', route: '/season', sample: 'empty' },
-  { name: 'season-one-rep', route: '/season', sample: 'one-rep' },
-  { name: 'season-athlete', route: '/season', sample: 'athlete' },
-  { name: 'season-coach', route: '/season', sample: 'coach' },
+  { name: 'season-empty', route: '/season', sample: 'empty', steps: waitForFigures },
+  { name: 'season-one-rep', route: '/season', sample: 'one-rep', steps: waitForFigures },
+  { name: 'season-athlete', route: '/season', sample: 'athlete', steps: waitForFigures },
+  { name: 'season-coach', route: '/season', sample: 'coach', steps: waitForFigures },
   {
     name: 'season-skill-table',
     route: '/season',
@@ -76,7 +97,6 @@ defineScenarios([
     route: '/season',
     sample: 'athlete',
     steps: (page) => reopenAfterDays(page, 365),
-    captureDelayMs: 2000,
   },
   { name: 'season-group', route: '/dashboard', sample: 'coach', steps: openTopRankedRow },
   {
