@@ -31,8 +31,8 @@ interface FolderEditorProps {
 export function FolderEditor({ title, folder }: FolderEditorProps): ReactElement {
   const createMutation = useServiceMutation(createFolder);
   const renameMutation = useServiceMutation(renameFolder);
-  const { isPending, error } = folder ? renameMutation : createMutation;
-  const { control, handleSubmit } = useForm({
+  const { isPending, isSuccess, error } = folder ? renameMutation : createMutation;
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: folder?.name ?? '' },
   });
@@ -46,6 +46,7 @@ export function FolderEditor({ title, folder }: FolderEditorProps): ReactElement
   return (
     <ModalFrame
       title={title}
+      hasUnsavedChanges={formState.isDirty && !isPending && !isSuccess}
       footer={
         <Button
           label={folder ? 'Save' : 'Create folder'}

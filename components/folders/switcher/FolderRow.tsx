@@ -16,6 +16,7 @@ import { formatCount, formatDay } from '@/lib/text/format';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { FolderSummary, FolderWithSummary } from '@/types/folder';
 
+import { SyncBadge } from '../SyncBadge';
 import { FolderMenu } from './FolderMenu';
 
 function formatSummary({ repCount, latestSession }: FolderSummary, now: Date): string {
@@ -40,11 +41,11 @@ export function FolderRow({ folder, isActive }: FolderRowProps): ReactElement {
     });
   }
 
-  // The controls are siblings, because a screen reader cannot reach a button inside a button.
+  // The select button lies under the content: a screen reader cannot reach nested buttons.
   return (
     <Card
       className={mergeClasses(
-        'flex-row items-center',
+        'min-h-[72px] flex-row items-center overflow-hidden',
         isActive ? 'border-2 border-accent bg-selected p-0' : 'p-px',
       )}
     >
@@ -52,17 +53,24 @@ export function FolderRow({ folder, isActive }: FolderRowProps): ReactElement {
         role="button"
         aria-label={`${folder.name}, ${summaryText}`}
         aria-selected={isActive}
-        className="min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
+        className="absolute inset-0 active:bg-accent/10"
         onPress={openFolder}
-      >
+      />
+      <View className="pointer-events-none pl-4 pr-3">
         <Icon as={folder.sharing ? Users : FolderIcon} color="accent" size={24} />
-        <View className="flex-1">
+      </View>
+      <View
+        pointerEvents="box-none"
+        className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5 py-3"
+      >
+        <View aria-hidden className="pointer-events-none shrink">
           <Text variant="label" className="text-[16px]">
             {folder.name}
           </Text>
           <Text variant="caption">{summaryText}</Text>
         </View>
-      </Pressable>
+        <SyncBadge folder={folder} variant="pill" />
+      </View>
       <FolderMenu folder={folder} />
     </Card>
   );

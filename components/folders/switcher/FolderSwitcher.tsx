@@ -12,6 +12,8 @@ import { useFolders } from '@/lib/hooks/useStoredData';
 import { getErrorMessage } from '@/lib/services/errors';
 
 import { FolderRow } from './FolderRow';
+import { SharingEndedNotices } from './SharingEndedNotices';
+import { SharingSummaryCard } from './SharingSummaryCard';
 
 export function FolderSwitcher(): ReactElement {
   const folders = useFolders();
@@ -51,9 +53,11 @@ export function FolderSwitcher(): ReactElement {
       )}
       {folders.isSuccess && (
         <>
+          <SharingEndedNotices />
           {folders.data.map((folder) => (
             <FolderRow key={folder.id} folder={folder} isActive={folder.id === activeFolder.id} />
           ))}
+          <SharingSummaryCard folder={activeFolder} />
         </>
       )}
     </ModalFrame>

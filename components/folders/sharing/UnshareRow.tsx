@@ -1,0 +1,56 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { type ReactElement, useState } from 'react';
+
+import { closeScreen } from '@/components/layout/closeScreen';
+import { ListRow } from '@/components/ui/list';
+import { useServices } from '@/lib/hooks/useServices';
+import { unshareFolder } from '@/lib/sync/sharing';
+
+import { MutationDialog } from './MutationDialog';
+
+const OWNER_CONTENT = {
+  row: { icon: CloudOff, label: 'Stop sharing' },
+  dialog: {
+    title: 'Stop sharing this folder?',
+    description:
+      'It’s erased from the server and stops syncing for everyone. You keep the reps that are on this phone. Copies on other phones stay there.',
+    confirmLabel: 'Stop sharing',
+    successMessage: 'The folder is private again',
+  },
+};
+
+const MEMBER_CONTENT = {
+  row: { icon: LogOut, label: 'Leave folder' },
+  dialog: {
+    title: 'Leave this folder?',
+    description:
+      'It stops syncing, and you keep a private copy. Reps that are still pending won’t reach the others. Copies on other phones stay there.',
+    confirmLabel: 'Leave',
+    successMessage: 'You left. Your copy is private now.',
+  },
+};
+
+interface UnshareRowProps {
+  folderId: string;
+  isOwner: boolean;
+}
+
+export function UnshareRow({ folderId, isOwner }: UnshareRowProps): ReactElement {
+  const services = useServices();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { row, dialog } = isOwner ? OWNER_CONTENT : MEMBER_CONTENT;
+  return (
+    <>
+      <ListRow {...row} destructive onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && (
+        <MutationDialog
+          {...dialog}
+          destructive
+          runAction={() => unshareFolder(services, folderId).then(closeScreen)}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
