@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useSharingEndedFolders } from '@/lib/hooks/sync/useSharingData';
+import { useHasSharingEnded } from '@/lib/hooks/folders/useHasSharingEnded';
 import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import type { ColorToken } from '@/lib/theme/tokens';
 import type { Folder } from '@/types/folder';
@@ -56,7 +56,7 @@ interface SyncBadgeProps {
 export function SyncBadge({ folder, variant }: SyncBadgeProps): ReactElement | null {
   const status = useSyncStatus(folder);
   const retrySync = useRetrySync(folder.id);
-  const hasSharingEnded = useSharingEndedFolders().data?.some(({ id }) => id === folder.id);
+  const hasSharingEnded = useHasSharingEnded(folder.id);
 
   if (status === null) {
     if (!hasSharingEnded) return null;

@@ -17,6 +17,8 @@ import { shareFolder } from '@/lib/sync/sharing';
 import { formatCount } from '@/lib/text/format';
 import type { FolderWithSummary } from '@/types/folder';
 
+import { SharingEndedNotice } from '../SharingEndedNotice';
+
 export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): ReactElement {
   const { displayName, mode } = useSettings();
   const { mutate, isPending, isSuccess, error } = useSyncMutation(shareFolder);
@@ -36,6 +38,7 @@ export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): Rea
         </>
       }
     >
+      <SharingEndedNotice folder={folder} />
       <EmptyState
         icon={Users}
         title="Log one practice together"

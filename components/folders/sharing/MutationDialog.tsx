@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { useToast } from '@/components/ui/toast';
@@ -13,6 +13,7 @@ interface MutationDialogProps {
   destructive?: boolean;
   runAction: () => Promise<void>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Confirms `runAction`. It closes with a toast on success, and stays open to show an error. */

@@ -33,7 +33,7 @@ export function SharedFolderScreen({ folder, sharing }: SharedFolderScreenProps)
         />
         <ListGroup footer={`This folder stays in ${sharing.mode} mode while it’s shared.`}>
           {invitation && <ReplaceCodeRow replaceCode={replaceCode.mutateAsync} />}
-          <UnshareRow folderId={folder.id} isOwner={sharing.isOwner} />
+          <UnshareRow folder={folder} />
         </ListGroup>
       </View>
     </ModalFrame>

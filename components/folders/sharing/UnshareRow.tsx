@@ -4,9 +4,12 @@ import { type ReactElement, useState } from 'react';
 
 import { closeScreen } from '@/components/layout/closeScreen';
 import { ListRow } from '@/components/ui/list';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { useServices } from '@/lib/hooks/useServices';
 import { unshareFolder } from '@/lib/sync/sharing';
+import type { Folder } from '@/types/folder';
 
+import { PendingRepsWarning } from '../PendingRepsWarning';
 import { MutationDialog } from './MutationDialog';
 
 const OWNER_CONTENT = {
@@ -25,21 +28,17 @@ const MEMBER_CONTENT = {
   dialog: {
     title: 'Leave this folder?',
     description:
-      'It stops syncing, and you keep a private copy. Reps that are still pending won’t reach the others. Copies on other phones stay there.',
+      'It stops syncing, and you keep a private copy. Copies on other phones stay there.',
     confirmLabel: 'Leave',
     successMessage: 'You left. Your copy is private now.',
   },
 };
 
-interface UnshareRowProps {
-  folderId: string;
-  isOwner: boolean;
-}
-
-export function UnshareRow({ folderId, isOwner }: UnshareRowProps): ReactElement {
+export function UnshareRow({ folder }: { folder: Folder }): ReactElement {
   const services = useServices();
+  const status = useSyncStatus(folder);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { row, dialog } = isOwner ? OWNER_CONTENT : MEMBER_CONTENT;
+  const { row, dialog } = folder.sharing?.isOwner ? OWNER_CONTENT : MEMBER_CONTENT;
   return (
     <>
       <ListRow {...row} destructive onPress={() => setIsDialogOpen(true)} />
@@ -47,9 +46,11 @@ export function UnshareRow({ folderId, isOwner }: UnshareRowProps): ReactElement
         <MutationDialog
           {...dialog}
           destructive
-          runAction={() => unshareFolder(services, folderId).then(closeScreen)}
+          runAction={() => unshareFolder(services, folder.id).then(closeScreen)}
           onClose={() => setIsDialogOpen(false)}
-        />
+        >
+          <PendingRepsWarning status={status} />
+        </MutationDialog>
       )}
     </>
   );

@@ -5,12 +5,15 @@ import { z } from 'zod';
 
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { FormTextField } from '@/components/ui/text-field';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { getErrorMessage } from '@/lib/services/errors';
 import { deleteFolder } from '@/lib/services/folders';
 import { formatCount } from '@/lib/text/format';
 import { normalizeName } from '@/lib/text/names';
 import type { FolderWithSummary } from '@/types/folder';
+
+import { PendingRepsWarning } from '../PendingRepsWarning';
 
 function describeDeletion({ sharing, summary }: FolderWithSummary): string {
   const reps = summary.repCount > 0 ? ` and its ${formatCount(summary.repCount, 'rep')}` : '';
@@ -28,6 +31,7 @@ interface DeleteFolderDialogProps {
 
 export function DeleteFolderDialog({ folder, onClose }: DeleteFolderDialogProps): ReactElement {
   const { mutate, isPending, error } = useServiceMutation(deleteFolder);
+  const status = useSyncStatus(folder);
   const nameSchema = z
     .string()
     .refine(
@@ -52,6 +56,7 @@ export function DeleteFolderDialog({ folder, onClose }: DeleteFolderDialogProps)
       onConfirm={submitForm}
       onClose={onClose}
     >
+      <PendingRepsWarning status={status} />
       <FormTextField
         control={control}
         name="name"

@@ -7,10 +7,9 @@ import { closeScreen } from '@/components/layout/closeScreen';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useToast } from '@/components/ui/toast';
+import { useShowError } from '@/components/log/useShowError';
 import { useNow } from '@/lib/hooks/useNow';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
-import { getErrorMessage } from '@/lib/services/errors';
 import { selectFolder } from '@/lib/services/folders';
 import { formatCount, formatDay } from '@/lib/text/format';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
@@ -30,14 +29,14 @@ interface FolderRowProps {
 }
 
 export function FolderRow({ folder, isActive }: FolderRowProps): ReactElement {
-  const showToast = useToast();
+  const showError = useShowError();
   const selectMutation = useServiceMutation(selectFolder);
   const summaryText = formatSummary(folder.summary, useNow());
 
   function openFolder(): void {
     selectMutation.mutate(folder.id, {
       onSuccess: closeScreen,
-      onError: (error) => showToast(getErrorMessage(error), 'error'),
+      onError: showError,
     });
   }
 

@@ -11,8 +11,8 @@ import { useActiveFolder } from '@/lib/hooks/useSettings';
 import { useFolders } from '@/lib/hooks/useStoredData';
 import { getErrorMessage } from '@/lib/services/errors';
 
+import { SharingEndedNotice } from '../SharingEndedNotice';
 import { FolderRow } from './FolderRow';
-import { SharingEndedNotices } from './SharingEndedNotices';
 import { SharingSummaryCard } from './SharingSummaryCard';
 
 export function FolderSwitcher(): ReactElement {
@@ -53,7 +53,9 @@ export function FolderSwitcher(): ReactElement {
       )}
       {folders.isSuccess && (
         <>
-          <SharingEndedNotices />
+          {folders.data.map((folder) => (
+            <SharingEndedNotice key={folder.id} folder={folder} />
+          ))}
           {folders.data.map((folder) => (
             <FolderRow key={folder.id} folder={folder} isActive={folder.id === activeFolder.id} />
           ))}
