@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/lib/device/deviceServices';
 
@@ -14,7 +15,9 @@ const MAX_CACHE_SIZE = 6_000_000;
 
 function parseValue<Value>(key: StorageKey<Value>, json: string): Value {
   try {
-    return key.schema.parse(JSON.parse(json));
+    const value: unknown = JSON.parse(json);
+    // `validate` avoids the copy that `parse` makes; `parse` then only supplies the error.
+    return z.validate(key.schema, value) ? value : key.schema.parse(value);
   } catch (error) {
     throw new UnreadableValueError(key.name, error);
   }

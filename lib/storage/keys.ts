@@ -10,7 +10,7 @@ import { targetSchema } from '@/types/target';
 /** An AsyncStorage key with the schema of its JSON value. */
 export interface StorageKey<Value> {
   name: string;
-  schema: z.ZodType<Value>;
+  schema: z.ZodType<Value, Value>;
 }
 
 /** "Delete all data" removes every key with this prefix. */
@@ -23,7 +23,7 @@ export function getFolderPrefix(folderId: string): string {
 /** Defines the keys `data/folder/<folderId>/<name>[/<segment>…]`, which are deleted with the folder. */
 export function defineFolderKey<Value>(
   name: string,
-  schema: z.ZodType<Value>,
+  schema: z.ZodType<Value, Value>,
 ): (folderId: string, ...segments: (string | number)[]) => StorageKey<Value> {
   return (folderId, ...segments) => ({
     name: getFolderPrefix(folderId) + [name, ...segments].join('/'),
@@ -44,9 +44,12 @@ export const getTargetsKey = defineFolderKey('targets', z.array(targetSchema));
 export const getSessionCountKey = defineFolderKey('sessionCount', z.int());
 /** Segment: `pageIndex`. */
 export const getSessionIdsKey = defineFolderKey('sessionIds', z.array(z.string()));
+
+// These are read by the thousand, and a compiled schema parses several times faster.
+
 /** Segment: `sessionId`. */
-export const getSessionKey = defineFolderKey('session', storedSessionSchema);
+export const getSessionKey = defineFolderKey('session', z.compile(storedSessionSchema));
 /** Segment: `sessionId`. */
-export const getStreaksKey = defineFolderKey('streaks', sessionStreaksSchema);
+export const getStreaksKey = defineFolderKey('streaks', z.compile(sessionStreaksSchema));
 /** Segments: `sessionId`, `chunkIndex`. */
-export const getRepChunkKey = defineFolderKey('reps', z.array(repSchema));
+export const getRepChunkKey = defineFolderKey('reps', z.compile(z.array(repSchema)));
