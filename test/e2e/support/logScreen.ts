@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { TargetKind } from '@/types/target';
 
+const LONG_PRESS_DURATION_MS = 1500;
+
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -17,4 +19,11 @@ export async function addTarget(page: Page, kind: TargetKind, name: string) {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
   await getButton(page, 'Save').click();
   await expect(page.getByLabel(`${name} this session: `)).toBeVisible();
+}
+
+/** Holds the tile called `name` until it lifts. The caller moves the mouse and releases it. */
+export async function holdTarget(page: Page, name: string) {
+  await getButton(page, name).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
 }

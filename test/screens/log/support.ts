@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { updateProfile } from '@/lib/services/profile';
+import { createTestServices } from '@/test/support/createTestServices';
+import type { MemoryStorage } from '@/test/support/MemoryStorage';
+import { readRawReps } from '@/test/support/recount';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
+
+export const WRITE_DELAY_MS = 500;
+
+export async function seedSkills(names = ['Lib']) {
+  const seeded = await createTestServices();
+  const skillIds = await Promise.all(names.map((name) => seeded.addTarget(name)));
+  return { ...seeded, skillIds };
+}
+
+/** A coach with the five groups "A" to "E". */
+export async function seedGroups({ isFloorViewEnabled = true } = {}) {
+  const seeded = await createTestServices({ mode: 'coach' });
+  const groupIds = await Promise.all([...'ABCDE'].map((name) => seeded.addTarget(name)));
+  await updateProfile(seeded.services, { isFloorViewEnabled });
+  return { ...seeded, groupIds };
+}
+
+export async function renderSkills(names?: string[]) {
+  const seeded = await seedSkills(names);
+  const { device } = await renderApp({ storage: seeded.storage });
+  return { ...seeded, device };
+}
+
+export async function renderGroups(options?: Parameters<typeof seedGroups>[0]) {
+  const seeded = await seedGroups(options);
+  await renderApp({ storage: seeded.storage });
+  return seeded;
+}
+
+export async function restartApp(storage: MemoryStorage) {
+  screen.unmount();
+  await renderApp({ storage });
+}
+
+export function readVisibleReps(storage: MemoryStorage) {
+  return readRawReps(storage).filter((rep) => !rep.deleted);
+}
+
+/** Makes each later write take `WRITE_DELAY_MS`. */
+export function delayWrites(storage: MemoryStorage) {
+  const setMany = storage.setMany.bind(storage);
+  storage.setMany = async (entries) => {
+    await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
+    await setMany(entries);
+  };
+}
+
+/** Moves the clock by `durationMs` without running timers, as time in the background does. */
+export async function returnFromBackground(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs);
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const subscriptions = calls.filter(
+    (_, index) => results[index]!.value.remove.mock.calls.length === 0,
+  );
+  act(() => subscriptions.forEach(([, listener]) => listener('active')));
+  await advanceTime();
+}
+
+export async function toggleFloorView() {
+  fireEvent.press(screen.getByRole('switch', { name: 'Floor view' }));
+  await advanceTime();
+}
