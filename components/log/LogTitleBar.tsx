@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { SyncBadge } from '@/components/folders/SyncBadge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/lib/hooks/useNow';
@@ -10,8 +11,15 @@ import { useActiveFolder } from '@/lib/hooks/useSettings';
 import { useCurrentSession } from '@/lib/hooks/useStoredData';
 import { isSessionOpen } from '@/lib/sessions/mergeSessions';
 import { formatElapsedTime } from '@/lib/text/format';
+import type { Folder } from '@/types/folder';
 
 import { EndSessionControl } from './EndSessionControl';
+
+/** In a shared folder the caption continues the text of the sync badge. */
+function formatSessionCaption(elapsedTime: string | null, { sharing }: Folder): string | null {
+  if (sharing) return elapsedTime && `· ${elapsedTime}`;
+  return elapsedTime ? `Session · ${elapsedTime}` : 'No session open';
+}
 
 /** Loads the session itself, so that a session whose reps are unreadable can still be ended. */
 export function LogTitleBar({ viewSwitch }: { viewSwitch?: ReactNode }): ReactElement {
@@ -19,36 +27,35 @@ export function LogTitleBar({ viewSwitch }: { viewSwitch?: ReactNode }): ReactEl
   const now = useNow();
   const { data: session, isSuccess } = useCurrentSession(folder.id);
   const openSession = session && isSessionOpen(session, now) ? session : null;
+  const elapsedTime = openSession && formatElapsedTime(openSession.startedAt, now);
 
   return (
     <View className="min-h-14 flex-row items-center gap-2 border-b border-border px-4 py-1">
-      <Pressable
-        role="button"
-        aria-label={`${folder.name}, switch folder`}
-        className="min-h-11 flex-1 justify-center active:opacity-60"
-        onPress={() => router.navigate('/folders')}
-      >
-        <View className="flex-row items-center gap-1">
+      <View className="min-h-11 flex-1 justify-center">
+        {/* The sync badge can be a button, so it is drawn over this one and not inside it. */}
+        <Pressable
+          role="button"
+          aria-label={`${folder.name}, switch folder`}
+          className="absolute inset-y-0 -left-2 right-0 rounded-xl active:bg-muted"
+          onPress={() => router.navigate('/folders')}
+        />
+        <View aria-hidden className="pointer-events-none flex-row items-center gap-1">
           <Text variant="heading" className="shrink" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {folder.name}
           </Text>
           <Icon as={ChevronDown} size={18} />
         </View>
-        <View className="min-h-[18px] flex-row items-center gap-1">
+        <View pointerEvents="box-none" className="min-h-[18px] flex-row items-center gap-1">
+          <SyncBadge folder={folder} variant="inline" />
           {isSuccess && (
-            <Text
-              variant="caption"
-              className="shrink"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
-              {openSession
-                ? `Session · ${formatElapsedTime(openSession.startedAt, now)}`
-                : 'No session open'}
-            </Text>
+            <View className="pointer-events-none flex-1">
+              <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {formatSessionCaption(elapsedTime, folder)}
+              </Text>
+            </View>
           )}
         </View>
-      </Pressable>
+      </View>
       {viewSwitch}
       <EndSessionControl hasOpenSession={openSession !== null} />
     </View>

@@ -6,15 +6,9 @@ import { colorsByScheme } from '@/lib/theme/tokens';
 import { repeatOutcomes } from '@/test/support/builders';
 import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { returnFromBackground } from '@/test/support/returnFromBackground';
 
-import {
-  delayWrites,
-  readVisibleReps,
-  renderSkills,
-  returnFromBackground,
-  seedSkills,
-  WRITE_DELAY_MS,
-} from './support';
+import { delayWrites, readVisibleReps, renderSkills, seedSkills, WRITE_DELAY_MS } from './support';
 
 describe('logging a rep', () => {
   it('shows no hit rate before the first rep', async () => {

@@ -3,14 +3,9 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime } from '@/test/support/renderApp';
+import { returnFromBackground } from '@/test/support/returnFromBackground';
 
-import {
-  delayWrites,
-  readVisibleReps,
-  renderSkills,
-  returnFromBackground,
-  WRITE_DELAY_MS,
-} from './support';
+import { delayWrites, readVisibleReps, renderSkills, WRITE_DELAY_MS } from './support';
 
 describe('the session', () => {
   it('cannot be ended before the first tap', async () => {

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { getFolderPrefix, getTargetsKey } from '@/lib/storage/keys';
 import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { returnFromBackground } from '@/test/support/returnFromBackground';
 
-import { readVisibleReps, renderSkills, returnFromBackground, seedSkills } from './support';
+import { readVisibleReps, renderSkills, seedSkills } from './support';
 
 async function renderWithFailedTaps() {
   const { storage } = await renderSkills();

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/lib/services/profile';
 import { createTestServices } from '@/test/support/createTestServices';
@@ -51,17 +50,6 @@ export function delayWrites(storage: MemoryStorage) {
     await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
     await setMany(entries);
   };
-}
-
-/** Moves the clock by `durationMs` without running timers, as time in the background does. */
-export async function returnFromBackground(durationMs: number) {
-  jest.setSystemTime(Date.now() + durationMs);
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const subscriptions = calls.filter(
-    (_, index) => results[index]!.value.remove.mock.calls.length === 0,
-  );
-  act(() => subscriptions.forEach(([, listener]) => listener('active')));
-  await advanceTime();
 }
 
 export async function toggleFloorView() {
