@@ -45,9 +45,22 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: [...sharedConfig.testPathIgnorePatterns, '<rootDir>/lib/device/'],
+      testPathIgnorePatterns: [
+        ...sharedConfig.testPathIgnorePatterns,
+        '<rootDir>/lib/device/',
+        '<rootDir>/test/release/',
+      ],
     },
-    createPlatformProject('ios', iosPreset),
+    {
+      ...createPlatformProject('ios', iosPreset),
+      testPathIgnorePatterns: [...sharedConfig.testPathIgnorePatterns, '\\.android\\.test\\.'],
+    },
     createPlatformProject('android', androidPreset),
+    {
+      ...sharedConfig,
+      displayName: 'release',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/release/*.test.ts'],
+    },
   ],
 };
