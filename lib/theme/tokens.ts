@@ -22,8 +22,8 @@ const lightColors = {
   selected: '#f0eaff',
   destructive: '#be123c',
   hit: '#047857',
-  bobble: '#a16207',
-  buildingFall: '#c2410c',
+  bobble: '#955a06',
+  buildingFall: '#b93d0b',
   majorFall: '#be123c',
 };
 
