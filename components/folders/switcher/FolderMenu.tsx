@@ -39,7 +39,7 @@ export function FolderMenu({ folder }: { folder: FolderWithSummary }): ReactElem
     <>
       <IconButton
         icon={EllipsisVertical}
-        label={`Options for ${folder.name}`}
+        label={`Options for ${folder.sharing ? 'shared folder ' : ''}${folder.name}`}
         color="mutedForeground"
         className="mr-1"
         onPress={() => setIsSheetOpen(true)}

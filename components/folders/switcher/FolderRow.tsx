@@ -50,7 +50,7 @@ export function FolderRow({ folder, isActive }: FolderRowProps): ReactElement {
     >
       <Pressable
         role="button"
-        aria-label={`${folder.name}, ${summaryText}`}
+        aria-label={`${folder.name}, ${summaryText}${folder.sharing ? ', shared' : ''}`}
         aria-selected={isActive}
         className="absolute inset-0 active:bg-accent/10"
         onPress={openFolder}

@@ -86,7 +86,7 @@ describe('confirmations', () => {
       const sharedFolder = await createSharedFolder();
       await renderPhone(sharedFolder[role], sharedFolder.api, '/folders');
 
-      await pressButton('Options for My Practice');
+      await pressButton('Options for shared folder My Practice');
       await pressButton('Delete');
 
       expect(screen.getByText(OTHER_COPIES_STAY)).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('unsharing', () => {
   it('treats a member’s deletion as leaving', async () => {
     const { api, member } = await createSharedFolder();
     await renderPhone(member, api, '/folders');
-    await pressButton('Options for My Practice');
+    await pressButton('Options for shared folder My Practice');
     await pressButton('Delete');
 
     await fillField('Type the folder name', 'My Practice');
@@ -145,7 +145,7 @@ it('disables Rename for a member', async () => {
   const { api, member } = await createSharedFolder();
   await renderPhone(member, api, '/folders');
 
-  await pressButton('Options for My Practice');
+  await pressButton('Options for shared folder My Practice');
 
   expect(screen.getByRole('button', { name: 'Rename' })).toBeDisabled();
 });
