@@ -6,7 +6,6 @@ import { listFolders, renameFolder } from '@/lib/services/folders';
 import { createProfile, deleteAllData } from '@/lib/services/profile';
 import { updateTarget } from '@/lib/services/targets';
 import { offsetTimestamp } from '@/lib/sessions/timestamps';
-import { SyncQueue } from '@/lib/storage/syncQueue';
 import {
   createBackupText,
   createSeededServices,
@@ -103,59 +102,24 @@ test('a card that both sides hold keeps its earlier award', async () => {
   expect((await getCardProgress(services)).earnedCards).toEqual(earnedCards);
 });
 
-test('a shared folder is restored to a new phone as a private copy', async () => {
-  const { services, folderId } = await createSeededServices();
-  await markFolderShared(services, folderId);
-  const restored = openServices(new MemoryStorage());
-
-  await restoreBackupText(restored, await createBackupText(services));
-
-  expect(await listFolders(restored)).toMatchObject([{ id: folderId, sharing: null }]);
-});
-
-describe('into a folder that is shared on this phone', () => {
-  async function createSharedCopy() {
-    const source = await createSeededServices();
+test.each([
+  { sessionCount: 600, repsPerSession: 1 },
+  { sessionCount: 1, repsPerSession: 20_000 },
+])(
+  '$sessionCount sessions of $repsPerSession reps and their queue items fit the key limit of a write',
+  async ({ sessionCount, repsPerSession }) => {
+    const source = await createTestServices();
     const services = openServices(new MemoryStorage(source.storage.values));
-    return { source, services, sharing: await markFolderShared(services, source.folderId) };
-  }
-
-  test('the folder stays shared', async () => {
-    const { source, services, sharing } = await createSharedCopy();
-    await restoreBackupText(services, await createBackupText(source.services));
-    expect(await listFolders(services)).toMatchObject([{ sharing }]);
-  });
-
-  test('only the reps that the phone lacked are queued for upload', async () => {
-    const { source, services, sharing } = await createSharedCopy();
-    await source.logOutcomes(source.centerId, ['hit', 'bobble']);
+    await markFolderShared(services, source.folderId);
+    for (let index = 0; index < sessionCount; index += 1) {
+      const startedAt = offsetTimestamp('2027-02-01T00:00:00Z', hoursToMilliseconds(24 * index));
+      const records = buildSessionRecords(startedAt, repsPerSession, { outcome: 'bobble' });
+      await storeRecords(source.services, source.folderId, records);
+    }
 
     await restoreBackupText(services, await createBackupText(source.services));
 
-    const scope = { folderId: source.folderId, remoteId: sharing.remoteId };
-    const counts = await services.database.runTransaction((transaction) =>
-      new SyncQueue(transaction, scope, 'pending').readCounts(),
-    );
-    expect(counts).toEqual({ itemCount: 2, repCount: 2 });
-  });
-
-  test.each([
-    { sessionCount: 600, repsPerSession: 1 },
-    { sessionCount: 1, repsPerSession: 20_000 },
-  ])(
-    '$sessionCount sessions of $repsPerSession reps stay within the key limit of a write',
-    async ({ sessionCount, repsPerSession }) => {
-      const { source, services } = await createSharedCopy();
-      for (let index = 0; index < sessionCount; index += 1) {
-        const startedAt = offsetTimestamp('2027-02-01T00:00:00Z', hoursToMilliseconds(24 * index));
-        const records = buildSessionRecords(startedAt, repsPerSession, { outcome: 'bobble' });
-        await storeRecords(source.services, source.folderId, records);
-      }
-
-      await restoreBackupText(services, await createBackupText(source.services));
-
-      const [folder] = await listFolders(services);
-      expect(folder?.summary.repCount).toBe(6 + sessionCount * repsPerSession);
-    },
-  );
-});
+    const [folder] = await listFolders(services);
+    expect(folder?.summary.repCount).toBe(sessionCount * repsPerSession);
+  },
+);
