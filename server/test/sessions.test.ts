@@ -32,12 +32,15 @@ describe('putting a session', () => {
     expect((await owner.readPage()).sessions).toEqual([expected]);
   });
 
-  it('keeps the first startedAt', async () => {
+  it.each([
+    [EARLIER, LATER],
+    [LATER, EARLIER],
+  ])('keeps the earliest start of %s and %s', async (firstStart, secondStart) => {
     const owner = await createOwner(server);
     const session = buildSession();
-    await owner.putSession(session);
-    const { body } = await owner.putSession({ ...session, startedAt: EARLIER, endedAt: LATER });
-    expect(body.startedAt).toBe(session.startedAt);
+    await owner.putSession({ ...session, startedAt: firstStart });
+    await owner.putSession({ ...session, startedAt: secondStart });
+    expect((await owner.readPage()).sessions).toEqual([{ ...session, startedAt: EARLIER }]);
   });
 });
 

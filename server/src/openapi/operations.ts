@@ -152,7 +152,7 @@ export const operations: Operation[] = [
     operationId: 'putSession',
     method: 'put',
     path: '/folders/{folderId}/sessions/{sessionId}',
-    summary: 'Store a session and return it with the latest non-null endedAt',
+    summary: 'Store a session and return it with the earliest startedAt and the latest endedAt',
     params: sessionParamsSchema,
     body: sessionInputSchema,
     response: sessionSchema,

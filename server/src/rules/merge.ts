@@ -22,12 +22,18 @@ export function mergeRep(stored: Rep | undefined, input: RepInput, writer: Write
   return { ...stored, deleted: true };
 }
 
-/** `startedAt` is immutable, and the latest non-null `endedAt` wins. */
+/** The earliest `startedAt` and the latest non-null `endedAt` win, in any order of arrival. */
 export function mergeSession(stored: Session | undefined, input: SessionInput): Session {
   if (!stored) return input;
-  const { endedAt } = input;
-  const isLaterEnd = endedAt !== null && (stored.endedAt === null || endedAt > stored.endedAt);
-  return isLaterEnd ? { ...stored, endedAt } : stored;
+  // UTC timestamps of equal precision sort as strings, and all of them sort after ''.
+  const isEarlierStart = input.startedAt < stored.startedAt;
+  const isLaterEnd = (input.endedAt ?? '') > (stored.endedAt ?? '');
+  if (!isEarlierStart && !isLaterEnd) return stored;
+  return {
+    id: stored.id,
+    startedAt: isEarlierStart ? input.startedAt : stored.startedAt,
+    endedAt: isLaterEnd ? input.endedAt : stored.endedAt,
+  };
 }
 
 /** The highest (revision, memberId) wins; on a tie the stored edit stays. */
