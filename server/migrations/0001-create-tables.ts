@@ -3,22 +3,15 @@ import { sql, type CreateTableBuilder, type Kysely } from 'kysely';
 const RECORD_TABLES = ['reps', 'targets', 'sessions'];
 
 /** Ids are unique per folder: a folder that is shared again reuses its records' ids. */
-function buildFolderChildTable(
+function buildRecordTable(
   database: Kysely<unknown>,
   tableName: string,
 ): CreateTableBuilder<string, string> {
   return database.schema
     .createTable(tableName)
-    .addColumn('folder_id', 'uuid', (column) => column.references('folders.id').onDelete('cascade'))
+    .addColumn('folder_id', 'uuid')
     .addColumn('id', 'uuid')
-    .addPrimaryKeyConstraint(`${tableName}_pkey`, ['folder_id', 'id']);
-}
-
-function buildRecordTable(
-  database: Kysely<unknown>,
-  tableName: string,
-): CreateTableBuilder<string, string> {
-  return buildFolderChildTable(database, tableName)
+    .addPrimaryKeyConstraint(`${tableName}_pkey`, ['folder_id', 'id'])
     .addColumn('change_ms', 'bigint', (column) => column.notNull())
     .addColumn('write_number', 'bigint', (column) => column.notNull());
 }
@@ -41,7 +34,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     .addColumn('last_contact_at', 'timestamptz', (column) => column.notNull().defaultTo(sql`now()`))
     .execute();
 
-  await buildFolderChildTable(database, 'members')
+  await database.schema
+    .createTable('members')
+    .addColumn('folder_id', 'uuid', (column) => column.references('folders.id').onDelete('cascade'))
+    .addColumn('id', 'uuid')
+    .addPrimaryKeyConstraint('members_pkey', ['folder_id', 'id'])
     .addColumn('display_name', 'text', (column) => column.notNull())
     .addColumn('joined_at', 'timestamptz', (column) => column.notNull().defaultTo(sql`now()`))
     .execute();
@@ -75,13 +72,32 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     .addColumn('deleted', 'boolean', (column) => column.notNull())
     .execute();
 
+  // The predicate holds for every row. It keeps the planner from choosing this index, and with it a
+  // scan of the whole folder, for a lookup by id.
   for (const tableName of RECORD_TABLES) {
     await database.schema
       .createIndex(`${tableName}_change_index`)
       .on(tableName)
       .columns(['folder_id', 'change_ms'])
+      .where('change_ms', '>', 0)
       .execute();
   }
+
+  // Replaces a cascading foreign key, whose check for each row would slow a batch down and add
+  // nothing: records are only written under their folder's row lock.
+  await sql`
+    create function delete_folder_records() returns trigger language plpgsql as $$
+    begin
+      delete from reps where folder_id = old.id;
+      delete from targets where folder_id = old.id;
+      delete from sessions where folder_id = old.id;
+      return null;
+    end
+    $$;
+
+    create trigger delete_folder_records after delete on folders
+    for each row execute function delete_folder_records();
+  `.execute(database);
 
   // The columns, and their order, are those that rate-limiter-flexible expects.
   await database.schema

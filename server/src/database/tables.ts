@@ -1,7 +1,5 @@
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Folder } from '../schemas/folders.js';
-import type { Rep } from '../schemas/reps.js';
-import type { Target } from '../schemas/targets.js';
 
 export interface FolderTable {
   id: string;
@@ -28,48 +26,10 @@ interface MemberTable {
   joined_at: Generated<Date>;
 }
 
-interface RecordTable {
-  folder_id: string;
-  id: string;
-  /** The cursor of the row's latest write: unique within the folder and in commit order. */
-  change_ms: number;
-  /** Like `change_ms` but consecutive, so that a subtraction counts the writes after a row. */
-  write_number: number;
-}
-
-interface RepTable extends RecordTable {
-  session_id: string;
-  target_id: string;
-  skill_id: string | null;
-  outcome: Rep['outcome'];
-  logged_at: Date;
-  logged_by: string;
-  logged_by_name: string;
-  deleted: boolean;
-}
-
-interface TargetTable extends RecordTable {
-  kind: Target['kind'];
-  name: string;
-  note: string;
-  sort_order: number;
-  archived: boolean;
-  created_at: Date;
-  revision: number;
-  updated_by: string;
-}
-
-interface SessionTable extends RecordTable {
-  started_at: Date;
-  ended_at: Date | null;
-}
-
+/** Reps, targets and sessions are described in record-tables.ts. */
 export type Database = Kysely<{
   folders: FolderTable;
   members: MemberTable;
-  reps: RepTable;
-  targets: TargetTable;
-  sessions: SessionTable;
 }>;
 
 export type FolderRow = Selectable<FolderTable>;

@@ -8,12 +8,6 @@ export interface ChangePosition {
   writeNumber: number;
 }
 
-/** The changes with `afterMs < change_ms <= untilMs`. */
-export interface ChangeRange {
-  afterMs: number;
-  untilMs: number;
-}
-
 /**
  * Reserves the `recordCount` positions after the returned one, stores `folderValues`, and wakes
  * the folder's long polls on commit. `transaction` must hold the lock on `folder`: that is what
@@ -37,28 +31,4 @@ export async function advanceCursor(
     .returning(sql`pg_notify(${CHANGE_CHANNEL}, id::text)`.as('notification'))
     .execute();
   return { changeMs, writeNumber: folder.write_count };
-}
-
-/** The position of the `pageSize`th record in `range`, or undefined if no record follows it. */
-export async function findPageEnd(
-  database: Database,
-  folderId: string,
-  { afterMs, untilMs }: ChangeRange,
-  pageSize: number,
-): Promise<ChangePosition | undefined> {
-  const positionQueries = ['reps', 'targets', 'sessions'].map(
-    (tableName) => sql`(
-      select change_ms as "changeMs", write_number as "writeNumber"
-      from ${sql.table(tableName)}
-      where folder_id = ${folderId} and change_ms > ${afterMs} and change_ms <= ${untilMs}
-      order by change_ms
-      limit ${pageSize + 1}
-    )`,
-  );
-  const { rows } = await sql<ChangePosition>`
-    ${sql.join(positionQueries, sql` union all `)}
-    order by "changeMs" offset ${pageSize - 1} limit 2
-  `.execute(database);
-  const [pageEnd, nextPageStart] = rows;
-  return nextPageStart ? pageEnd : undefined;
 }

@@ -25,7 +25,7 @@ export async function writeBatch<Input extends Identified, Stored extends Identi
 
   const validItems: { index: number; input: Input }[] = [];
   items.forEach((item, index) => {
-    const inputName = `body.${collection.name}.${index}`;
+    const inputName = `body.${collection.table.name}.${index}`;
     const input = catchApiError(() => parseInput(collection.inputSchema, item, inputName));
     if (input instanceof ApiError) rejectItem(index, input);
     else validItems.push({ index, input });

@@ -1,10 +1,8 @@
+import { repTable, sessionTable, targetTable } from '../database/record-tables.js';
 import type { Database, FolderRow } from '../database/tables.js';
 import type { Subscription } from '../notifications/subscriptions.js';
-import { findPageEnd } from '../queries/cursor.js';
 import { listMembers } from '../queries/members.js';
-import { selectReps } from '../queries/reps.js';
-import { selectSessions } from '../queries/sessions.js';
-import { selectTargets } from '../queries/targets.js';
+import { findPageEnd, selectRecordsInRange } from '../queries/records.js';
 import type { Caller } from '../rules/identity.js';
 import type { Changes, ChangesQuery } from '../schemas/changes.js';
 import { requireMembership } from './access.js';
@@ -24,9 +22,9 @@ async function readPage(
   const pageEnd = await findPageEnd(database, folder.id, unreadRange, pageSize);
   const pageRange = pageEnd ? { afterMs, untilMs: pageEnd.changeMs } : unreadRange;
   const [reps, targets, sessions, members] = await Promise.all([
-    selectReps(database, folder.id, pageRange),
-    selectTargets(database, folder.id, pageRange),
-    selectSessions(database, folder.id, pageRange),
+    selectRecordsInRange(database, repTable, folder.id, pageRange),
+    selectRecordsInRange(database, targetTable, folder.id, pageRange),
+    selectRecordsInRange(database, sessionTable, folder.id, pageRange),
     listMembers(database, folder),
   ]);
   return {

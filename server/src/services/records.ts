@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import type { Database } from '../database/tables.js';
 import { ApiError, catchApiError, FolderLimitError } from '../errors.js';
 import { advanceCursor } from '../queries/cursor.js';
+import { selectRecordsById, upsertRecords } from '../queries/records.js';
 import type { Caller } from '../rules/identity.js';
 import { writeAsMember } from './access.js';
 import type { Collection, Identified } from './collections.js';
@@ -20,7 +21,7 @@ export function writeRecords<Input extends Identified, Stored extends Identified
     const { memberId } = caller;
     const writer = { memberId, isOwner: memberId === folder.owner_member_id };
     const ids = inputs.map((input) => input.id);
-    const storedRecords = await collection.selectRecords(transaction, folder.id, { ids });
+    const storedRecords = await selectRecordsById(transaction, collection.table, folder.id, ids);
     const storedById = new Map(storedRecords.map((record) => [record.id, record]));
     const changedById = new Map<string, Stored>();
     let recordCount = folder[collection.countColumn];
@@ -28,7 +29,7 @@ export function writeRecords<Input extends Identified, Stored extends Identified
     function applyInput(input: Input): Stored {
       const stored = changedById.get(input.id) ?? storedById.get(input.id);
       if (!stored && recordCount >= collection.maxCount) {
-        throw new FolderLimitError(collection.name, collection.maxCount);
+        throw new FolderLimitError(collection.table.name, collection.maxCount);
       }
       const merged = collection.mergeRecord(stored, input, writer);
       if (merged !== stored) changedById.set(input.id, merged);
@@ -39,8 +40,11 @@ export function writeRecords<Input extends Identified, Stored extends Identified
     const results = inputs.map((input) => catchApiError(() => applyInput(input)));
     if (changedById.size > 0) {
       const folderValues = { [collection.countColumn]: recordCount };
-      const start = await advanceCursor(transaction, folder, changedById.size, folderValues);
-      await collection.upsertRecords(transaction, folder.id, [...changedById.values()], start);
+      await upsertRecords(transaction, collection.table, folder.id, {
+        records: [...changedById.values()],
+        start: await advanceCursor(transaction, folder, changedById.size, folderValues),
+        areAllNew: storedById.size === 0,
+      });
     }
     return results;
   });
