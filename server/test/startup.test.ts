@@ -1,29 +1,22 @@
-import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createDatabaseIfMissing } from '../dev/local-database.js';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getTemporaryDatabaseUrl,
+} from '../dev/local-database.js';
 import { parseConfig } from '../src/config.js';
 import { expectError } from './support/assertions.js';
 import { createServerEnvironment, TEST_DATABASE_URL } from './support/environment.js';
 import { spawnServerProcess, startServerProcess } from './support/server-process.js';
-import { startTestServer } from './support/test-server.js';
-
-const server = await startTestServer();
 
 const DATABASE_URL = TEST_DATABASE_URL;
 
 /** The URL of a database that does not exist yet and is dropped when the test finishes. */
 function reserveDatabaseUrl() {
-  const databaseName = `backspot_test_${randomUUID().slice(0, 8)}`;
-  onTestFinished(async () => {
-    await sql`drop database if exists ${sql.id(databaseName)} with (force)`.execute(
-      server.database,
-    );
-  });
-  const url = new URL(TEST_DATABASE_URL);
-  url.pathname = databaseName;
-  return url.href;
+  const databaseUrl = getTemporaryDatabaseUrl(TEST_DATABASE_URL);
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
 }
 
 describe('configuration', () => {
