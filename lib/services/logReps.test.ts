@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/lib/rounds/repBatches';
 import { StorageWriteError } from '@/lib/storage/errors';
 import { createTestServices } from '@/test/support/createTestServices';
 import { expectFiguresToEqualRecount, readRawReps } from '@/test/support/recount';
@@ -32,6 +33,14 @@ test('the reps of one tap are 1 ms apart', async () => {
   const entries = OUTCOMES.map((outcome) => ({ targetId, outcome }));
   const { reps } = await logReps(services, { folderId, entries });
   expect(reps.map((rep) => Date.parse(rep.at) - clock.now.getTime())).toEqual([0, 1, 2, 3]);
+});
+
+test('taps on a clock that runs behind the last rep are not taken for one batch', async () => {
+  const { storage, targetId, addTarget, logOutcomes, advanceMinutes } = await setUpFolder();
+  await logOutcomes(targetId, ['hit']);
+  advanceMinutes(-5);
+  await logOutcomes(await addTarget('Prep'), ['hit']);
+  expect(splitIntoBatches(readRawReps(storage))).toHaveLength(2);
 });
 
 test.each([

@@ -14,6 +14,9 @@ import type { Change } from '@/types/sync';
 import { awardCards } from './cards';
 import type { ServiceContext } from './context';
 
+/** Longer than the 1 ms between the reps of one tap, by which rounds recognize such a batch. */
+const MIN_TAP_INTERVAL_MS = 2;
+
 export type RepEntry = Pick<Rep, 'targetId' | 'outcome'> & Partial<Pick<Rep, 'skillId'>>;
 
 export interface LogRepsInput {
@@ -51,7 +54,9 @@ export function logReps(
     const session: Session = openSession
       ? { id: openSession.id, startedAt: openSession.startedAt, endedAt: null }
       : createSession(context.createUuid(), tappedAt, current);
-    const earliestAt = openSession ? offsetTimestamp(openSession.lastRepAt, 1) : session.startedAt;
+    const earliestAt = openSession
+      ? offsetTimestamp(openSession.lastRepAt, MIN_TAP_INTERVAL_MS)
+      : session.startedAt;
     const firstRepAt = getRepTimestamp(tappedAt, earliestAt);
 
     const reps = entries.map(({ targetId, outcome, skillId = null }, index): Rep => ({
