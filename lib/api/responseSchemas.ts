@@ -19,6 +19,16 @@ const remoteFolderSchema = z.object({
   name: z.string(),
   mode: modeSchema,
 });
+const changesSchema = z.object({
+  reps: z.array(remoteRepSchema),
+  targets: z.array(remoteTargetSchema),
+  sessions: z.array(sessionSchema),
+  members: z.array(memberSchema),
+  folder: remoteFolderSchema,
+  nextSince: timestampSchema,
+  hasMore: z.boolean(),
+  remainingCount: z.int(),
+});
 
 /** Validators of response bodies. The compiler checks each against its generated type. */
 export const responseSchemas = {
@@ -30,16 +40,7 @@ export const responseSchemas = {
   Invitation: invitationSchema,
   ShareResponse: invitationSchema.extend({ memberId: idSchema }),
   JoinResponse: remoteFolderSchema.extend({ memberId: idSchema }),
-  Changes: z.object({
-    reps: z.array(remoteRepSchema),
-    targets: z.array(remoteTargetSchema),
-    sessions: z.array(sessionSchema),
-    members: z.array(memberSchema),
-    folder: remoteFolderSchema,
-    nextSince: timestampSchema,
-    hasMore: z.boolean(),
-    remainingCount: z.int(),
-  }),
+  Changes: z.compile(changesSchema),
 } satisfies { [Name in keyof ApiSchemas]?: z.ZodType<ApiSchemas[Name]> };
 
 /** Reads only `index`, so that an `errorCode` from a newer server cannot fail a whole batch. */

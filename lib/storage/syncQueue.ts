@@ -22,7 +22,7 @@ const EMPTY_QUEUE_STATE: QueueState = { firstItemId: 0, nextItemId: 0, repCount:
 /** Segment: `queueName`. */
 const getQueueStateKey = defineSyncKey('queueState', queueStateSchema);
 /** Segments: `queueName`, `chunkIndex`. */
-const getQueueChunkKey = defineSyncKey('queue', z.array(queueItemSchema));
+const getQueueChunkKey = defineSyncKey('queue', z.compile(z.array(queueItemSchema)));
 
 function getChunkIndex(itemId: number): number {
   return Math.floor(itemId / ITEMS_PER_CHUNK);
