@@ -68,7 +68,7 @@ export function RestoreBody({ state }: { state: RestoreState }): ReactElement {
         <EmptyState
           icon={CircleCheck}
           title="Backup restored"
-          message="Its reps, sessions and cards are on this phone."
+          message="Its reps and cards are on this phone. To switch folders, tap the folder name at the top of Log."
         />
       );
   }

@@ -53,7 +53,7 @@ export function HistoryContent(): ReactElement {
         <EmptyState
           icon={CalendarDays}
           title="No sessions yet"
-          message="Every practice you log in this folder shows up here."
+          message="Every practice you log in this folder shows up here with its hit rate."
           action={{ label: 'Log a rep', onPress: () => router.dismissTo('/') }}
         />
       </ScrollBody>

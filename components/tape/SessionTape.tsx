@@ -36,7 +36,7 @@ function TapeContent({ folderId, session }: SessionTapeProps): ReactElement {
     return (
       <SkeletonGroup>
         <Skeleton className="h-16 rounded-xl" />
-        <Skeleton className="h-14 rounded-xl" />
+        <Skeleton className="h-[72px] rounded-xl" />
       </SkeletonGroup>
     );
   }

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { describeRep } from '@/lib/history/describeRep';
 import { useSettings } from '@/lib/hooks/useSettings';
-import { formatOutcomeCount } from '@/lib/text/format';
+import { formatNumber, formatOutcomeCount } from '@/lib/text/format';
 import { type OutcomeCounts, OUTCOMES } from '@/types/outcome';
 import type { Rep } from '@/types/rep';
 import type { NamedTarget } from '@/types/target';
@@ -49,7 +49,7 @@ export function TapeViewer({ reps, counts, targets }: TapeViewerProps): ReactEle
         summary={`Session tape: ${outcomeTotals.join(', ')}`}
         onSelect={setChosenRep}
       />
-      <View className="min-h-14 flex-row items-center rounded-xl bg-muted">
+      <View className="flex-row items-center rounded-xl bg-muted">
         <IconButton
           icon={ChevronLeft}
           label="Previous rep"
@@ -57,6 +57,9 @@ export function TapeViewer({ reps, counts, targets }: TapeViewerProps): ReactEle
           onPress={() => moveSelection(-1)}
         />
         <View accessible className="flex-1 py-2">
+          <Text variant="overline" className="pb-0.5 text-center text-[11px]">
+            {`Rep ${formatNumber(selectedIndex + 1)} of ${formatNumber(reps.length)}`}
+          </Text>
           <Text variant="label" className="text-center text-[14px]">
             {title}
           </Text>

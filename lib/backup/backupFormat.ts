@@ -96,11 +96,9 @@ const repsRecordSchema = z.object({
 export type RepsRecord = z.infer<typeof repsRecordSchema>;
 
 /** A session or reps record belongs to the folder record before it. */
-export const contentRecordSchema = z.discriminatedUnion('type', [
-  folderRecordSchema,
-  sessionRecordSchema,
-  repsRecordSchema,
-]);
+export const contentRecordSchema = z.compile(
+  z.discriminatedUnion('type', [folderRecordSchema, sessionRecordSchema, repsRecordSchema]),
+);
 export type ContentRecord = z.infer<typeof contentRecordSchema>;
 
 export const endRecordSchema = z.object({

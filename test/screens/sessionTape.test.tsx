@@ -39,6 +39,11 @@ describe('a tape of three reps by two loggers', () => {
     expect(screen.getByText('6:05 PM · logged by Dana')).toBeOnTheScreen();
   });
 
+  it('shows the position of the selected rep', () => {
+    fireEvent.press(screen.getAllByTestId('tape-tick')[1]!);
+    expect(screen.getByText('Rep 2 of 3')).toBeOnTheScreen();
+  });
+
   it('shows the skill of a tagged rep', () => {
     fireEvent.press(screen.getAllByTestId('tape-tick')[0]!);
     expect(screen.getByText('Hit · Center · Lib')).toBeOnTheScreen();

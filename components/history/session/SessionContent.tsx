@@ -22,9 +22,9 @@ export function SessionContent({ state, isRecap }: SessionContentProps): ReactEl
     case 'loading':
       return (
         <SkeletonGroup className="px-4 pt-3">
-          <Skeleton className="h-[184px]" />
+          <Skeleton className="h-[202px]" />
           <Skeleton className="h-[74px]" />
-          <Skeleton className="h-[198px]" />
+          <Skeleton className="h-[214px]" />
         </SkeletonGroup>
       );
     case 'error':
@@ -43,7 +43,7 @@ export function SessionContent({ state, isRecap }: SessionContentProps): ReactEl
           <EmptyState
             icon={CalendarX}
             title="This session isn’t here anymore"
-            message="Its reps were deleted, or it’s in another folder."
+            message="All of its reps were deleted, or it belongs to another folder."
             action={{ label: 'Go back', onPress: closeScreen }}
           />
         </ScrollBody>

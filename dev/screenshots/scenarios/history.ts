@@ -6,6 +6,10 @@ function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
+function waitForList(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'List' }).waitFor();
+}
+
 function openCalendar(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Calendar' }).click();
 }
@@ -41,8 +45,8 @@ const route = '/history';
 
 defineScenarios([
   { name: 'history-empty', route, sample: 'empty' },
-  { name: 'history-one-rep', route, sample: 'one-rep' },
-  { name: 'history-list', route, sample: 'coach' },
+  { name: 'history-one-rep', route, sample: 'one-rep', steps: waitForList },
+  { name: 'history-list', route, sample: 'coach', steps: waitForList },
   { name: 'history-calendar', route, sample: 'coach', steps: openCalendar },
   {
     name: 'history-calendar-day',
