@@ -10,10 +10,14 @@ import { useEndSession } from '@/lib/hooks/log/useEndSession';
 import { countReps, getHitRate } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatElapsedTime } from '@/lib/text/format';
 
+import { useLogLayout } from './useLogLayout';
 import { useShowError } from './useShowError';
+
+const MIN_FULL_LABEL_TEXT_WIDTH = 350;
 
 /** The "End session" button, and the dialog that then offers the recap. */
 export function EndSessionControl({ hasOpenSession }: { hasOpenSession: boolean }): ReactElement {
+  const { textWidth } = useLogLayout();
   const showError = useShowError();
   const { mutate: endSession, data: endedSession, isPending, reset } = useEndSession();
 
@@ -33,7 +37,7 @@ export function EndSessionControl({ hasOpenSession }: { hasOpenSession: boolean 
           onPress={() => endSession(undefined, { onError: showError })}
         >
           <Text variant="label" className="text-[14px]" maxFontSizeMultiplier={1.2}>
-            End session
+            {textWidth >= MIN_FULL_LABEL_TEXT_WIDTH ? 'End session' : 'End'}
           </Text>
         </Pressable>
       )}

@@ -41,7 +41,7 @@ export function LogContent({ snapshot }: { snapshot: LogSnapshot }): ReactElemen
     <View className="flex-1">
       <OutcomeFlash />
       {/* A card reveal stays inside this view, which holds no outcome button, cell or Undo. */}
-      <View className={isFloorView ? 'flex-none' : 'flex-1'}>
+      <View className={isFloorView ? undefined : 'flex-1'}>
         <LogTitleBar viewSwitch={hasGroups && <FloorViewSwitch />} />
         {activeTarget === null && <NoTargetsState state={state} />}
         {isButtonView && (

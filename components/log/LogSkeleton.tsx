@@ -15,12 +15,12 @@ function SkeletonPair({ height }: { height: number }): ReactElement {
 }
 
 export function LogSkeleton(): ReactElement {
-  const { outcomeButtonHeight } = useLogLayout();
+  const { tileHeight, outcomeButtonHeight } = useLogLayout();
   return (
     <SkeletonGroup className="flex-1 gap-2.5 px-4 py-3">
       <View className="flex-1 gap-2 overflow-hidden">
-        <SkeletonPair height={48} />
-        <SkeletonPair height={48} />
+        <SkeletonPair height={tileHeight} />
+        <SkeletonPair height={tileHeight} />
       </View>
       <Skeleton className="h-11 w-1/2" />
       <Skeleton className="h-12" />

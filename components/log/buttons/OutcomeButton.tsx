@@ -11,6 +11,16 @@ import { formatNumber } from '@/lib/text/format';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { Outcome } from '@/types/outcome';
 
+/** The longest label that fits one line at the full font size. */
+const MAX_FULL_SIZE_LABEL_LENGTH = 13;
+
+function getLabelSizeClass(label: string, isCompact: boolean): string {
+  if (label.length > MAX_FULL_SIZE_LABEL_LENGTH) {
+    return isCompact ? 'text-[18px] leading-[20px]' : 'text-[23px] leading-[26px]';
+  }
+  return isCompact ? 'text-[22px] leading-[24px]' : 'text-[29px] leading-[32px]';
+}
+
 interface OutcomeButtonProps {
   outcome: Outcome;
   count: number;
@@ -49,7 +59,7 @@ export function OutcomeButton({ outcome, count, onPress }: OutcomeButtonProps): 
         variant="figure"
         className={mergeClasses(
           'shrink text-outcome-foreground',
-          isCompact ? 'text-[22px] leading-[24px]' : 'text-[29px] leading-[32px]',
+          getLabelSizeClass(label, isCompact),
         )}
         numberOfLines={2}
         adjustsFontSizeToFit

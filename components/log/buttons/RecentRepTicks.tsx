@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { useLogLayout } from '@/components/log/useLogLayout';
 import { getTickBounds } from '@/components/tape/tickGeometry';
 import { outcomeTokens } from '@/lib/theme/outcomeTokens';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
@@ -15,7 +16,8 @@ const TICK_PITCH = 9;
 /** The last few of `reps` as tape ticks. The counter beside it carries the same figures as text. */
 export function RecentRepTicks({ reps }: { reps: Rep[] }): ReactElement | null {
   const colors = useThemeColors();
-  const maxTickCount = Math.floor((useWindowDimensions().width * STRIP_WIDTH_RATIO) / TICK_PITCH);
+  const { textWidth } = useLogLayout();
+  const maxTickCount = Math.floor((textWidth * STRIP_WIDTH_RATIO) / TICK_PITCH);
   if (reps.length === 0) return null;
 
   const width = (maxTickCount - 1) * TICK_PITCH + TICK_WIDTH;

@@ -19,8 +19,8 @@ import { NameSuggestions } from './NameSuggestions';
 import { suggestNames } from './suggestNames';
 
 const PLACEHOLDERS = {
-  skill: { name: 'What’s the stunt called?', note: 'A cue to remember' },
-  group: { name: 'A flyer’s name or a spot on the mat', note: 'Who flies, bases and backspots' },
+  skill: { name: 'Stunt name', note: 'A cue to remember' },
+  group: { name: 'Flyer or spot', note: 'Who flies, bases and backspots' },
 };
 
 function getTitle(kind: TargetKind, target?: Target): string {

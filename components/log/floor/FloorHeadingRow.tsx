@@ -24,7 +24,7 @@ export function FloorHeadingRow({ roundNumber }: { roundNumber: number }): React
           key={outcome}
           aria-hidden
           variant="caption"
-          className="flex-1 text-center text-[11px] leading-[13px]"
+          className="min-w-0 flex-1 text-center text-[11px] leading-[13px]"
           maxFontSizeMultiplier={1}
         >
           {labels[outcome]}

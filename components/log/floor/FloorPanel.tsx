@@ -9,6 +9,7 @@ import { TapStatusBar } from '@/components/log/status/TapStatusBar';
 import { ArchivedTargetsLink } from '@/components/log/targets/ArchivedTargetsLink';
 import { getTargetAccessibilityProps } from '@/components/log/targets/targetAccessibility';
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import type { LogState } from '@/lib/hooks/log/useLogState';
 import type { TapActions } from '@/lib/hooks/log/useTapActions';
 import type { TargetActions } from '@/lib/hooks/log/useTargetActions';
@@ -42,7 +43,11 @@ export function FloorPanel({
     <View className="flex-1">
       <FloorHeadingRow roundNumber={round.number} />
       {/* Gesture Handler's scroll view cancels a cell's press when a scroll starts on it. */}
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <View className="grow gap-1.5 px-4">
           {floorGroups.map((group) => (
             <FloorRow
@@ -62,7 +67,7 @@ export function FloorPanel({
               onInclude={() => targetActions.toggleGroupExclusion(group.id)}
             />
           ))}
-          <View className="-mt-1.5 flex-row flex-wrap justify-between">
+          <View className="-mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
             <Button
               label="Add group"
               icon={Plus}
@@ -70,6 +75,9 @@ export function FloorPanel({
               size="compact"
               onPress={() => router.navigate('/target-editor?kind=group')}
             />
+            <Text variant="caption" className="text-xs" maxFontSizeMultiplier={1.3}>
+              Tap a name to leave it out
+            </Text>
             <ArchivedTargetsLink state={state} />
           </View>
         </View>

@@ -25,7 +25,7 @@ export function StatusRow({ icon, trailing, className, children }: StatusRowProp
       <Text
         className="flex-1 text-[14px] leading-[17px]"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
       >
         {children}
       </Text>
@@ -36,7 +36,7 @@ export function StatusRow({ icon, trailing, className, children }: StatusRowProp
 
 export function StatusEmphasis({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Text variant="label" className="text-[14px] leading-[17px]" maxFontSizeMultiplier={1.3}>
+    <Text variant="label" className="text-[14px] leading-[17px]" maxFontSizeMultiplier={1.2}>
       {children}
     </Text>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
+import { useLogLayout } from '@/components/log/useLogLayout';
 import { Text } from '@/components/ui/text';
 import { useDevice } from '@/lib/device/DeviceContext';
 import type { LogState } from '@/lib/hooks/log/useLogState';
@@ -19,7 +20,9 @@ const ADD_TILE_KEY = 'add';
 const LONG_PRESS_DELAY_MS = 400;
 /** A half-width tile holds two lines of about 12 characters at the default font scale. */
 const MAX_TWO_COLUMN_NAME_LENGTH = 24;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MIN_TWO_COLUMN_TEXT_WIDTH = 300;
+/** A longer list leaves no visible room for the hint under it. */
+const MAX_TARGET_COUNT_WITH_HINT = 3;
 
 interface TargetGridProps {
   state: LogState;
@@ -31,10 +34,10 @@ interface TargetGridProps {
 export function TargetGrid({ state, actions, onOpenMenu }: TargetGridProps): ReactElement {
   const { kind, listedTargets, activeTarget, openSession } = state;
   const device = useDevice();
-  const { fontScale } = useWindowDimensions();
+  const { textWidth } = useLogLayout();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const fitsTwoColumns =
-    fontScale <= MAX_TWO_COLUMN_FONT_SCALE &&
+    textWidth >= MIN_TWO_COLUMN_TEXT_WIDTH &&
     listedTargets.every(({ displayName }) => displayName.length <= MAX_TWO_COLUMN_NAME_LENGTH);
 
   function handleDragEnd({
@@ -79,6 +82,7 @@ export function TargetGrid({ state, actions, onOpenMenu }: TargetGridProps): Rea
     <Animated.ScrollView
       ref={scrollRef}
       alwaysBounceVertical={false}
+      persistentScrollbar
       onContentSizeChange={scrollToNewTarget}
     >
       <View className="px-4 pb-1 pt-3">
@@ -98,7 +102,7 @@ export function TargetGrid({ state, actions, onOpenMenu }: TargetGridProps): Rea
           onDragEnd={handleDragEnd}
         />
         <ArchivedTargetsLink state={state} />
-        {!openSession && (
+        {listedTargets.length <= MAX_TARGET_COUNT_WITH_HINT && (
           <Text variant="caption" className="pt-2 text-center" maxFontSizeMultiplier={1.5}>
             Hold a {kind} to edit or move it
           </Text>

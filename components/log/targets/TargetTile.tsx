@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
+import { useLogLayout } from '@/components/log/useLogLayout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { formatHitRate } from '@/lib/text/format';
@@ -10,7 +11,7 @@ import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { TargetKind } from '@/types/target';
 
 const TILE_CLASSES =
-  'min-h-12 flex-row items-center gap-2 rounded-[14px] border px-3 py-1 active:opacity-70';
+  'flex-row items-center gap-2 rounded-[14px] border px-3 py-1 active:opacity-70';
 
 interface TargetTileProps extends PressableProps {
   name: string;
@@ -19,6 +20,7 @@ interface TargetTileProps extends PressableProps {
 }
 
 export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProps): ReactElement {
+  const { tileHeight } = useLogLayout();
   return (
     <Pressable
       role="button"
@@ -31,9 +33,10 @@ export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProp
           ? 'border-2 border-accent bg-selected px-[11px] py-[3px]'
           : 'border-border bg-card',
       )}
+      style={{ minHeight: tileHeight }}
       {...props}
     >
-      <Text variant="label" className="flex-1 leading-[19px]" maxFontSizeMultiplier={1.5}>
+      <Text variant="label" className="min-w-0 flex-1 leading-[17px]" maxFontSizeMultiplier={1.5}>
         {name}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={1.5}>
@@ -44,12 +47,14 @@ export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProp
 }
 
 export function AddTargetTile({ kind }: { kind: TargetKind }): ReactElement {
+  const { tileHeight } = useLogLayout();
   const label = `Add ${kind}`;
   return (
     <Pressable
       role="button"
       aria-label={label}
       className={mergeClasses(TILE_CLASSES, 'border-dashed border-muted-foreground/40')}
+      style={{ minHeight: tileHeight }}
       onPress={() => router.navigate(`/target-editor?kind=${kind}`)}
     >
       <Icon as={Plus} color="accent" size={18} />

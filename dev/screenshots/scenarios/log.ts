@@ -25,16 +25,31 @@ function toggleFloorView(page: Page): Promise<void> {
 }
 
 defineScenarios([
-  { name: 'log-empty', ...empty },
-  { name: 'log-empty-coach', ...empty, sample: 'empty-coach' },
+  { name: 'log-empty', ...empty, steps: (page) => getButton(page, 'Add skill').waitFor() },
+  {
+    name: 'log-empty-coach',
+    ...empty,
+    sample: 'empty-coach',
+    steps: (page) => getButton(page, 'Add group').waitFor(),
+  },
   {
     name: 'log-loading',
     ...athlete,
     faults: ['slowStorage'],
     steps: (page) => page.getByLabel('switch folder').waitFor({ timeout: 60_000 }),
   },
+  {
+    name: 'log-error',
+    ...athlete,
+    faults: ['slowStorage'],
+    async steps(page) {
+      await page.getByLabel('switch folder').waitFor({ timeout: 60_000 });
+      await enableFault(page, 'failingReads');
+      await getButton(page, 'Try again').waitFor({ timeout: 60_000 });
+    },
+  },
   { name: 'log-first-skill', ...empty, steps: (page) => addTarget(page, 'skill', 'Lib') },
-  { name: 'log-athlete', ...athlete },
+  { name: 'log-athlete', ...athlete, steps: (page) => getButton(page, 'Lib').click() },
   { name: 'log-coach', ...coach, steps: (page) => tapOutcome(page, 'Hit'), captureDelayMs: 1500 },
   { name: 'log-long-names', ...longNames, steps: (page) => tapOutcome(page, 'Wobbly but saved') },
   {

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { TargetKind } from '@/types/target';
 
-const LONG_PRESS_DURATION_MS = 1500;
+const LIFT_TIMEOUT_MS = 5000;
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -23,7 +23,14 @@ export async function addTarget(page: Page, kind: TargetKind, name: string) {
 
 /** Holds the tile called `name` until it lifts. The caller moves the mouse and releases it. */
 export async function holdTarget(page: Page, name: string) {
-  await getButton(page, name).hover();
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  const tile = getButton(page, name);
+  const getTileWidth = async () => (await tile.boundingBox())!.width;
+  // The grid ignores a press until it has measured its tiles.
+  await expect(async () => {
+    await page.mouse.up();
+    await tile.hover();
+    const initialWidth = await getTileWidth();
+    await page.mouse.down();
+    await expect.poll(getTileWidth, { timeout: LIFT_TIMEOUT_MS }).toBeGreaterThan(initialWidth + 5);
+  }).toPass();
 }
