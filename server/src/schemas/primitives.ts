@@ -2,6 +2,14 @@ import { z } from 'zod';
 
 const MIN_TIMESTAMP_MS = Date.parse('0001-01-01T00:00:00.000Z');
 const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59.999Z');
+const NORMALIZED_TIMESTAMP_SUFFIX = /\.\d{3}Z$/;
+
+/** `toISOString` would dominate a batch's validation time, so it runs only where needed. */
+function normalizeTimestamp(timestamp: string): string {
+  return NORMALIZED_TIMESTAMP_SUFFIX.test(timestamp)
+    ? timestamp
+    : new Date(timestamp).toISOString();
+}
 
 /** Lowercased, so that an id compares equal to the one PostgreSQL returns. */
 export const uuidSchema = z.guid('Expected a UUID').toLowerCase().meta({ format: 'uuid' });
@@ -13,7 +21,7 @@ export const timestampInputSchema = z.iso
     const epochMs = Date.parse(timestamp);
     return epochMs >= MIN_TIMESTAMP_MS && epochMs <= MAX_TIMESTAMP_MS;
   }, 'Expected a UTC year from 0001 to 9999')
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite(normalizeTimestamp);
 
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 
