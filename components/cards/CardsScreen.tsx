@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { MilestoneGrid } from '@/components/cards/collection/MilestoneGrid';
 import { StatCardGrid } from '@/components/cards/stats/StatCardGrid';
@@ -28,7 +28,11 @@ export function CardsScreen(): ReactElement {
   const [section, setSection] = useState<Section>('milestones');
   const { hideDubiousCards } = useSettings();
   const { data: progress, isError, refetch } = useCardProgress();
-  const collection = progress && buildCollection(progress, hideDubiousCards);
+  // Each focus change renders this screen; a stable collection keeps the grid out of those renders.
+  const collection = useMemo(
+    () => progress && buildCollection(progress, hideDubiousCards),
+    [progress, hideDubiousCards],
+  );
 
   function renderSection(): ReactElement {
     if (section === 'stats') return <StatCardGrid />;

@@ -14,7 +14,7 @@ interface FirstRepPromptProps {
 
 export function FirstRepPrompt({ title, message }: FirstRepPromptProps): ReactElement {
   return (
-    <Card className="mb-2 gap-4 pt-6">
+    <Card className="mb-2 grow justify-center gap-4 pt-6">
       <CardFan cardWidth={96} />
       <View className="gap-1">
         <Text role="heading" variant="heading" className="text-center">

@@ -17,21 +17,21 @@ export interface CardContent {
   title: string;
   subtitle: string;
   stats?: { label: string; value: string }[];
-  footnote: string;
+  footnotes: string[];
   /** The line above the card in the exported image. */
   storyHeading: string;
 }
 
 /** Returns the card's text as one label for screen readers. */
 export function describeCard(content: CardContent): string {
-  const { title, badge, subtitle, headline, headlineCaption, stats = [], footnote } = content;
+  const { title, badge, subtitle, headline, headlineCaption, stats = [], footnotes } = content;
   return [
     title,
     `${badge} card`,
     subtitle,
     ...(headlineCaption ? [`${headline} ${headlineCaption}`] : []),
     ...stats.map(({ label, value }) => `${label} ${value}`),
-    footnote,
+    ...footnotes,
   ].join(', ');
 }
 

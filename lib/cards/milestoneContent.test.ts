@@ -30,7 +30,9 @@ test.each([
 });
 
 test('prints the figures from the day the card was earned', () => {
-  expect(createContent('hitStreak-25', CUSTOM_LABELS).footnote).toBe(
-    '76% Stuck · 1,612 reps · Jan 9, 2027',
-  );
+  expect(createContent('hitStreak-25', CUSTOM_LABELS).footnotes).toEqual([
+    '76% Stuck',
+    '1,612 reps',
+    'Jan 9, 2027',
+  ]);
 });

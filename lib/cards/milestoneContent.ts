@@ -45,12 +45,12 @@ export function describeGoal({ metric, threshold }: CardDefinition, labels: Outc
   }
 }
 
-function describeSnapshot({ statSnapshot, earnedAt }: EarnedCard, labels: OutcomeLabels): string {
+function describeSnapshot({ statSnapshot, earnedAt }: EarnedCard, labels: OutcomeLabels): string[] {
   return [
     `${formatHitRate(statSnapshot.hitRate)} ${formatInlineLabel('hit', labels)}`,
     formatCount(statSnapshot.reps, 'rep'),
     formatCardDate(earnedAt),
-  ].join(' · ');
+  ];
 }
 
 export function createMilestoneContent(
@@ -64,7 +64,7 @@ export function createMilestoneContent(
     badge: RARITY_NAMES[card.rarity],
     title: card.title,
     subtitle: describeGoal(card, labels),
-    footnote: earnedCard ? describeSnapshot(earnedCard, labels) : '',
+    footnotes: earnedCard ? describeSnapshot(earnedCard, labels) : [],
     storyHeading: STORY_HEADINGS[card.rarity],
   };
 }

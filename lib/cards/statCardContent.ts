@@ -61,7 +61,7 @@ export function createSessionContent(
     badge: 'Session',
     title: formatCardDate(startedAt),
     subtitle: folderName,
-    footnote: `${formatCount(countReps(counts), 'rep')} · ${formatElapsedTime(startedAt, lastRepAt)}`,
+    footnotes: [formatCount(countReps(counts), 'rep'), formatElapsedTime(startedAt, lastRepAt)],
     storyHeading: 'Practice recap',
   };
 }
@@ -80,11 +80,11 @@ export function createSeasonContent(
     badge: 'Season',
     title: folderName,
     subtitle: `${name} season`,
-    footnote: [
+    footnotes: [
       formatCount(repCount, 'rep'),
       formatCount(sessionCount, 'session'),
       `best streak ${formatNumber(bestStreak)}`,
-    ].join(' · '),
+    ],
     storyHeading: 'Season stats',
   };
   if (!target) return seasonContent;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
@@ -40,7 +40,13 @@ function Athlete({ figure, isFlyer }: { figure: Figure; isFlyer: boolean }): Rea
 }
 
 /** Draws a stunt that fills its parent and stands on the parent's bottom edge. */
-export function PoseArt({ pose, color }: { pose: PoseName; color: string }): ReactElement {
+export const PoseArt = memo(function PoseArt({
+  pose,
+  color,
+}: {
+  pose: PoseName;
+  color: string;
+}): ReactElement {
   const { flyers, bases, lines } = POSES[pose];
   return (
     <Svg
@@ -63,4 +69,4 @@ export function PoseArt({ pose, color }: { pose: PoseName; color: string }): Rea
       </G>
     </Svg>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { LockedCardTile } from '@/components/cards/collection/LockedCardTile';
 import { FirstRepPrompt } from '@/components/cards/FirstRepPrompt';
@@ -13,7 +13,10 @@ function openCard(card: CardDefinition): void {
   router.navigate(`/card/${card.id}`);
 }
 
-export function MilestoneGrid({ earned, locked }: CardCollection): ReactElement {
+export const MilestoneGrid = memo(function MilestoneGrid({
+  earned,
+  locked,
+}: CardCollection): ReactElement {
   const { labels } = useSettings();
   return (
     <>
@@ -46,4 +49,4 @@ export function MilestoneGrid({ earned, locked }: CardCollection): ReactElement 
       )}
     </>
   );
-}
+});

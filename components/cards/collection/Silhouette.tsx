@@ -18,7 +18,7 @@ export function Silhouette({
   const { mutedForeground } = useThemeColors();
   return (
     <View aria-hidden className="aspect-[6/5] w-full items-end">
-      <View className="absolute inset-0 opacity-30">
+      <View className="absolute inset-0 opacity-40">
         <PoseArt pose={card.pose} color={mutedForeground} />
       </View>
       <Lock size={lockSize} color={FINISHES[card.rarity].accentColor} />

@@ -62,7 +62,12 @@ export function CardArtwork({ content, width, isCompact, tilt }: CardFaceProps):
               backgroundColor: finish.inkColor,
             }}
           >
-            <CardText variant="label" size={3.4 * unit} color={PLATE_COLOR}>
+            <CardText
+              variant="label"
+              size={3.4 * unit}
+              color={PLATE_COLOR}
+              style={styles.badgeText}
+            >
               {content.badge}
             </CardText>
           </View>
@@ -73,5 +78,6 @@ export function CardArtwork({ content, width, isCompact, tilt }: CardFaceProps):
 }
 
 const styles = StyleSheet.create({
+  badgeText: { textAlign: 'center' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
 });

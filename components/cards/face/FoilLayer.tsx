@@ -6,8 +6,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { FoilBand } from '@/components/cards/face/finishes';
 import type { AnimatedTilt } from '@/lib/hooks/cards/useCardTilt';
 
-/** How far the gradient extends past each side, and so how far it can slide, in card widths. */
+/** How far the gradient extends past each side, in card widths. */
 const OVERHANG_RATIO = 0.7;
+/** How far it slides at full tilt, in card widths. A band must not leave the card. */
+const TRAVEL_RATIO = 0.4;
 
 interface FoilLayerProps {
   band: FoilBand;
@@ -17,7 +19,7 @@ interface FoilLayerProps {
 
 export function FoilLayer({ band, cardWidth, tilt }: FoilLayerProps): ReactElement {
   const overhang = cardWidth * OVERHANG_RATIO;
-  const travel = overhang * band.direction;
+  const travel = cardWidth * TRAVEL_RATIO * band.direction;
 
   // The band is diagonal, so sliding it sideways also shows vertical tilt.
   const slideStyle = useAnimatedStyle(() => ({

@@ -32,8 +32,8 @@ export const PLATE_TEXT_COLOR = '#ffffff';
 export const PLATE_MUTED_TEXT_COLOR = '#c4c4cc';
 
 export const GLARE_BAND: FoilBand = {
-  colors: ['#ffffff00', '#ffffff2b', '#ffffff08', '#ffffff1a', '#ffffff00'],
-  locations: [0.29, 0.37, 0.405, 0.42, 0.45],
+  colors: ['#ffffff00', '#ffffff33', '#ffffff08', '#ffffff21', '#ffffff00'],
+  locations: [0.3, 0.385, 0.42, 0.435, 0.46],
   direction: 1,
 };
 

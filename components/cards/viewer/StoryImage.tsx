@@ -10,11 +10,11 @@ import { Sunburst } from '@/components/cards/face/Sunburst';
 import { type CardContent, STORY_IMAGE_SIZE } from '@/lib/cards/cardContent';
 
 const BACKING_CARD_ANGLES = ['-5deg', '4deg'];
-const SPARKLE_FIELD_TOPS_PX = [-760, 860];
+const SPARKLE_FIELD_TOPS_PX = [-790, 860];
 
 /**
  * The exported picture. It is laid out at exactly STORY_IMAGE_SIZE in physical pixels, so a capture
- * does not resample it. The top and bottom 250 px stay empty for Instagram's story controls.
+ * does not resample it. The top and bottom stay clear of Instagram's story controls.
  */
 export function StoryImage({
   content,
@@ -25,7 +25,7 @@ export function StoryImage({
 }): ReactElement {
   const finish = FINISHES[content.finish];
   const pixel = 1 / PixelRatio.get();
-  const cardWidth = 780 * pixel;
+  const cardWidth = 810 * pixel;
 
   return (
     <View
@@ -36,7 +36,7 @@ export function StoryImage({
         {
           width: STORY_IMAGE_SIZE.widthPx * pixel,
           height: STORY_IMAGE_SIZE.heightPx * pixel,
-          gap: 56 * pixel,
+          gap: 52 * pixel,
         },
       ]}
     >

@@ -8,6 +8,10 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
+function waitForCard(page: Page): Promise<void> {
+  return page.getByRole('img', { name: / card, / }).waitFor();
+}
+
 function openStatCards(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Stat cards' }).click();
 }
@@ -15,6 +19,7 @@ function openStatCards(page: Page): Promise<void> {
 async function openStatCard(page: Page, name: RegExp): Promise<void> {
   await openStatCards(page);
   await pressButton(page, name);
+  await waitForCard(page);
 }
 
 async function logHits(page: Page, label: string, clickCount: number): Promise<void> {
@@ -62,13 +67,23 @@ defineScenarios([
   { name: 'cards-stats-empty', route: '/cards', sample: 'empty', steps: openStatCards },
   { name: 'cards-stats-long-names', route: '/cards', sample: 'long-names', steps: openStatCards },
 
-  { name: 'card-common', route: '/card/totalReps-1', sample: 'one-rep' },
-  { name: 'card-uncommon', route: '/card/hitStreak-5', sample: 'athlete' },
-  { name: 'card-rare', route: '/card/totalReps-500', sample: 'athlete' },
-  { name: 'card-epic', route: '/card/totalHits-500', sample: 'athlete' },
-  { name: 'card-legendary', route: '/card/totalReps-1000', sample: 'coach-untagged' },
-  { name: 'card-dubious', route: '/card/majorFalls-1', sample: 'long-names' },
-  { name: 'card-locked', route: '/card/totalReps-1000', sample: 'athlete' },
+  { name: 'card-common', route: '/card/totalReps-1', sample: 'one-rep', steps: waitForCard },
+  { name: 'card-uncommon', route: '/card/hitStreak-5', sample: 'athlete', steps: waitForCard },
+  { name: 'card-rare', route: '/card/totalReps-500', sample: 'athlete', steps: waitForCard },
+  { name: 'card-epic', route: '/card/totalHits-500', sample: 'athlete', steps: waitForCard },
+  {
+    name: 'card-legendary',
+    route: '/card/totalReps-1000',
+    sample: 'coach-untagged',
+    steps: waitForCard,
+  },
+  { name: 'card-dubious', route: '/card/majorFalls-1', sample: 'long-names', steps: waitForCard },
+  {
+    name: 'card-locked',
+    route: '/card/totalReps-1000',
+    sample: 'athlete',
+    steps: (page) => page.getByText('Grand Champ').waitFor(),
+  },
   { name: 'card-not-found', route: '/card/unknown', sample: 'one-rep' },
   {
     name: 'card-dragged',
@@ -100,7 +115,12 @@ defineScenarios([
     },
   },
 
-  { name: 'stat-card-season', route: '/stat-card?kind=season', sample: 'coach-untagged' },
+  {
+    name: 'stat-card-season',
+    route: '/stat-card?kind=season',
+    sample: 'coach-untagged',
+    steps: waitForCard,
+  },
   {
     name: 'stat-card-session',
     route: '/cards',

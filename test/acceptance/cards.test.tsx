@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { queryReveal, renderWithReps } from '@/test/support/cardScreens';
+import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
+import { advanceTime } from '@/test/support/renderApp';
+
+async function openCardsTab() {
+  fireEvent.press(screen.getByLabelText('Cards tab'));
+  await advanceTime();
+}
+
+test('check 1: the first rep is counted and reveals a Common card', async () => {
+  await renderWithReps('/');
+
+  await tapOutcome('Hit');
+
+  expect(getCounterLabel()).toBe('Lib this session: 1 rep, 1 hit, 100%');
+  expect(queryReveal('First Rep, Common')).toBeOnTheScreen();
+});
+
+test('check 5: the 25th hit in a row puts a Legendary card in the grid', async () => {
+  await renderWithReps('/', { hit: 24 });
+
+  await tapOutcome('Hit');
+  expect(queryReveal('Unshakeable, Legendary')).toBeOnTheScreen();
+
+  await openCardsTab();
+  expect(screen.getByLabelText(/^Unshakeable, Legendary card, 25 hits in a row/)).toBeOnTheScreen();
+});
+
+test('check 6: the first major fall earns a Dubious card', async () => {
+  await renderWithReps('/', { hit: 1 });
+
+  await tapOutcome('Major fall');
+  expect(queryReveal('Gravity Wins, Dubious')).toBeOnTheScreen();
+
+  await openCardsTab();
+  expect(screen.getByLabelText(/^Gravity Wins, Dubious card, First major fall/)).toBeOnTheScreen();
+});
+
+test('check 11: without photo access, Save explains and Copy still works', async () => {
+  const { device } = await renderWithReps('/cards', { hit: 1 });
+  device.hasPhotoPermission = false;
+  await pressButton(/^First Rep/);
+
+  await pressButton('Save to photos');
+  expect(screen.getByText(/allow Backspot to add photos/)).toBeOnTheScreen();
+
+  await pressButton('Not now');
+  await pressButton('Copy image');
+  expect(device.clipboard).toEqual({ imageUri: device.capturedImages.at(-1).uri });
+});
