@@ -12,9 +12,11 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { selectSessionsInMonth, selectSessionsOnDay } from '@/lib/history/calendar';
+import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
 import { useNow } from '@/lib/hooks/useNow';
 import { countReps, getHitRate, sumCounts } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatHitRate } from '@/lib/text/format';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { MergedSession } from '@/types/session';
 
 import { CalendarGrid } from './CalendarGrid';
@@ -33,6 +35,7 @@ function describeTotals(sessions: MergedSession[]): string {
 /** Opens on the month of the latest session. Selecting a day narrows the list to that day. */
 export function HistoryCalendar({ sessions }: { sessions: MergedSession[] }): ReactElement {
   const now = useNow();
+  const isNarrow = useIsNarrowLayout();
   const firstStartedAt = sessions[0]?.startedAt ?? now;
   const latestStartedAt = sessions.at(-1)?.startedAt ?? now;
   const [month, setMonth] = useState(() => startOfMonth(latestStartedAt));
@@ -49,22 +52,24 @@ export function HistoryCalendar({ sessions }: { sessions: MergedSession[] }): Re
 
   return (
     <ScrollBody contentContainerClassName="pt-1">
-      <Card className="gap-2 p-1.5">
-        <View className="flex-row items-center pt-1">
+      {/* On a narrow screen, seven 44-point days need the full width. */}
+      <Card className={mergeClasses('p-1.5', isNarrow && '-mx-4 rounded-none border-x-0')}>
+        <View className="flex-row items-center">
           <IconButton
             icon={ChevronLeft}
             label="Previous month"
             disabled={month <= startOfMonth(firstStartedAt)}
             onPress={() => moveMonth(-1)}
           />
-          <View className="flex-1">
-            <Text role="heading" aria-live="polite" variant="heading" className="text-center">
-              {format(month, 'MMMM yyyy')}
-            </Text>
-            <Text variant="caption" className="text-center">
-              {describeTotals(monthSessions)}
-            </Text>
-          </View>
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="heading"
+            className="flex-1 text-center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {format(month, 'MMMM yyyy')}
+          </Text>
           <IconButton
             icon={ChevronRight}
             label="Next month"
@@ -72,6 +77,9 @@ export function HistoryCalendar({ sessions }: { sessions: MergedSession[] }): Re
             onPress={() => moveMonth(1)}
           />
         </View>
+        <Text variant="caption" className="-mt-2 self-center pb-3 text-center">
+          {describeTotals(monthSessions)}
+        </Text>
         <CalendarGrid
           month={month}
           sessions={monthSessions}

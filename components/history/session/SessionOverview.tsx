@@ -33,9 +33,8 @@ export function SessionOverview({ details, isRecap }: SessionOverviewProps): Rea
       {isRecap && <RecapBanner hitRateDelta={figures.hitRateDelta} />}
       <OutcomeSummaryCard title={folder.name} counts={session.counts} />
       <View className="flex-row flex-wrap gap-2">
-        <FigureTile label="Started" value={formatTimeOfDay(session.startedAt)} />
         <FigureTile
-          label="Length"
+          label={`From ${formatTimeOfDay(session.startedAt)}`}
           value={formatElapsedTime(session.startedAt, session.lastRepAt)}
         />
         <FigureTile label="Best streak" value={formatNumber(figures.longestStreak)} />
