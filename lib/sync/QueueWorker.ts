@@ -1,4 +1,4 @@
-import { getRetryAfterMs } from '@/lib/api/ApiError';
+import { ApiError, getRetryAfterMs } from '@/lib/api/ApiError';
 
 import { getUploadRetryDelayMs } from './backoff';
 import type { SyncContext } from './context';
@@ -49,6 +49,7 @@ export class QueueWorker {
         this.attempts = 0;
       }
     } catch (error) {
+      if (!(error instanceof ApiError)) console.warn('sendNextRequest failed locally', error);
       if (!this.isStopped) this.startBackoff(error);
     } finally {
       this.isDraining = false;

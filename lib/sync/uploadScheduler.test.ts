@@ -128,6 +128,7 @@ it('uploads another folder while one is in backoff', async () => {
 
 it('acknowledges an upload once full storage has room again', async () => {
   const { phone } = await startPhoneInBackoff();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   phone.storage.isFull = true;
   await advanceMs(5_000);
   phone.storage.isFull = false;

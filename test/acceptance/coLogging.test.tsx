@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSharedFolder } from '@/test/api/TestPhone';
 import { tapOutcome } from '@/test/support/logScreen';
@@ -27,7 +27,7 @@ describe('acceptance check 9: two phones log 2 reps each', () => {
       await tapOutcome('Hit', 2);
       await phones[other].downloadAll();
       await phones[other].logOutcomes(['hit', 'bobble']);
-      await phones[other].uploadAll();
+      await act(() => phones[other].uploadAll());
       await advanceTime(400);
 
       expect(await listTickLoggers()).toEqual(expectedLoggers);

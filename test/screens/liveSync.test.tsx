@@ -29,7 +29,7 @@ async function renderOwner() {
 
   async function logHitAsMember() {
     await member.logOutcomes(['hit']);
-    await member.uploadAll();
+    await act(() => member.uploadAll());
     await advanceTime();
   }
   return { api, device, logHitAsMember };

@@ -20,11 +20,6 @@ export function useSyncMutation<Result, Input = void>(
   return useMutation({ mutationFn: (input: Input) => runService(context, input) });
 }
 
-/** False in a release build that was made without `EXPO_PUBLIC_API_URL`. */
-export function useIsSharingAvailable(): boolean {
-  return useSyncContext().api.isConfigured;
-}
-
 export function useIsOnline(): boolean {
   return useStore(useSyncContext().runtimeStore, (state) => state.isOnline);
 }
