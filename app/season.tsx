@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
@@ -35,6 +35,8 @@ export default function SeasonScreen(): ReactElement {
 
   return (
     <ScreenFrame>
+      {/* From iOS 26 a swipe anywhere goes back by default, which competes with a chart drag. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <TitleBar
         title={target?.name ?? 'Season'}
         onBack={closeScreen}

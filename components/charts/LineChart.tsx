@@ -73,6 +73,7 @@ export function LineChart({
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(selectNearestPoint)
     .onUpdate(selectNearestPoint)
     .withTestId('chart-drag');
   const tap = Gesture.Tap()

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { HitRate } from '@/components/ui/hit-rate';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
 import { Text } from '@/components/ui/text';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
 import type { RankingRow } from '@/lib/stats/ranking';
 import type { Delta } from '@/lib/stats/trend';
 import { formatCount, formatHitRate } from '@/lib/text/format';
@@ -38,8 +38,14 @@ function describeRow({ row, rank }: RankingListItemProps): string {
 }
 
 export function RankingListItem({ row, rank }: RankingListItemProps): ReactElement {
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useCardLayout();
   const { target, counts, repCount, hitRate, delta } = row;
+  const isRanked = rank !== undefined;
+  const name = (
+    <Text variant="label" className={mergeClasses('shrink', !isRanked && 'text-muted-foreground')}>
+      {target.name}
+    </Text>
+  );
   return (
     <Pressable
       role="button"
@@ -47,40 +53,42 @@ export function RankingListItem({ row, rank }: RankingListItemProps): ReactEleme
       accessibilityHint="Opens its season"
       className={mergeClasses(
         'min-h-11 flex-row items-center gap-2 active:opacity-60',
-        rank ? 'border-t border-border py-2.5' : 'py-1',
+        isRanked ? 'border-t border-border py-2.5' : 'py-1',
       )}
       onPress={() => router.push({ pathname: '/season', params: { targetId: target.id } })}
     >
-      {rank !== undefined && (
+      {isRanked && (
         <Text variant="figure" className="min-w-4 text-[18px] text-muted-foreground">
           {rank}
         </Text>
       )}
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text
-            variant="label"
-            className={mergeClasses(
-              isNarrow ? 'w-full' : 'shrink',
-              !rank && 'text-muted-foreground',
-            )}
-          >
-            {target.name}
-          </Text>
-          <Text variant="caption" className="shrink">
-            {target.status === 'archived' && 'Archived · '}
-            {formatCount(repCount, 'rep')}
-          </Text>
-          {isNarrow && <DeltaIndicator delta={delta} />}
+      <View className="flex-1">
+        {isNarrow && name}
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 gap-1.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              {!isNarrow && name}
+              <Text variant="caption" className="shrink">
+                {target.status === 'archived' && 'Archived · '}
+                {formatCount(repCount, 'rep')}
+              </Text>
+              {isNarrow && <DeltaIndicator delta={delta} />}
+            </View>
+            {isRanked && <OutcomeBar counts={counts} />}
+          </View>
+          {!isNarrow && (
+            <View className="min-w-11 items-start">
+              <DeltaIndicator delta={delta} />
+            </View>
+          )}
+          <HitRate
+            value={hitRate}
+            size="row"
+            muted={!isRanked}
+            className="min-w-[54px] text-right"
+          />
         </View>
-        {rank !== undefined && <OutcomeBar counts={counts} />}
       </View>
-      {!isNarrow && (
-        <View className="min-w-11 items-start">
-          <DeltaIndicator delta={delta} />
-        </View>
-      )}
-      <HitRate value={hitRate} size="row" muted={!rank} className="min-w-[54px] text-right" />
     </Pressable>
   );
 }

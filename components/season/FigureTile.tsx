@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
 
 interface FigureTileProps {
   label: string;
@@ -14,7 +15,11 @@ interface FigureTileProps {
 
 /** Grows to share a wrapping row with other tiles. */
 export function FigureTile({ label, value, onPress }: FigureTileProps): ReactElement {
-  const cardProps = { 'aria-label': `${label}: ${value}`, className: 'grow px-3 py-2.5' };
+  const { isNarrow } = useCardLayout();
+  const cardProps = {
+    'aria-label': `${label}: ${value}`,
+    className: isNarrow ? 'grow px-2.5 py-2.5' : 'grow px-3 py-2.5',
+  };
   const content = (
     <>
       <View className="flex-row items-center justify-between">
@@ -23,7 +28,9 @@ export function FigureTile({ label, value, onPress }: FigureTileProps): ReactEle
         </Text>
         {onPress && <Icon as={ChevronRight} color="mutedForeground" size={16} />}
       </View>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" className={isNarrow ? 'text-xs' : 'text-sm'}>
+        {label}
+      </Text>
     </>
   );
   return onPress ? (

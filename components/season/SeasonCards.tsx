@@ -38,7 +38,10 @@ export function SeasonCards({ season }: { season: Season }): ReactElement {
           {!target && <ExportCsvButton folderId={folder.id} includeSkills />}
         </>
       )}
-      <OutcomeSummaryCard title={`${name} season`} counts={counts} />
+      <OutcomeSummaryCard
+        title={target ? `${target.name}, ${name}` : `${name} season`}
+        counts={counts}
+      />
     </>
   );
 }

@@ -4,14 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, CardHeading } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
 import type { SkillTable } from '@/lib/stats/skillTable';
 
 import { HeatmapCell, HeatmapLegend } from './HeatmapCell';
 import { getColumnsPerSection } from './skillColumns';
 
-/** The screen's padding and the card's padding and border, on both sides. */
-const HORIZONTAL_INSET = 66;
 const NAME_COLUMN_WIDTH = 92;
 /** What two lines of the name column hold. */
 const MAX_NAME_COLUMN_LENGTH = 20;
@@ -82,16 +80,12 @@ interface SkillTableCardProps {
 }
 
 export function SkillTableCard({ table, isSingleGroup }: SkillTableCardProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrowLayout();
+  const { fontScale } = useWindowDimensions();
+  const { effectiveWidth, isNarrow } = useCardLayout();
   const hasLongName = table.rows.some(({ group }) => group.name.length > MAX_NAME_COLUMN_LENGTH);
-  const nameColumnWidth =
-    isSingleGroup || isNarrow || hasLongName ? 0 : NAME_COLUMN_WIDTH * fontScale;
-  const columnCount = getColumnsPerSection(
-    table.skills.map(({ name }) => name),
-    width - HORIZONTAL_INSET - nameColumnWidth,
-    fontScale,
-  );
+  const nameColumnWidth = isSingleGroup || isNarrow || hasLongName ? 0 : NAME_COLUMN_WIDTH;
+  const skillNames = table.skills.map(({ name }) => name);
+  const columnCount = getColumnsPerSection(skillNames, effectiveWidth - nameColumnWidth);
   return (
     <Card className="gap-3">
       <CardHeading title={isSingleGroup ? 'Hit rate by skill' : 'Groups by skill'} />
@@ -102,7 +96,7 @@ export function SkillTableCard({ table, isSingleGroup }: SkillTableCardProps): R
           startIndex={startIndex}
           columnCount={columnCount}
           showsGroupNames={!isSingleGroup}
-          nameColumnWidth={nameColumnWidth}
+          nameColumnWidth={nameColumnWidth * fontScale}
         />
       ))}
       <HeatmapLegend />

@@ -1,6 +1,6 @@
 const COLUMN_GAP = 4;
 const MIN_COLUMN_WIDTH = 48;
-/** The mean advance of a character in a column heading, at a font scale of 1. */
+/** The mean advance of a character in a column heading. */
 const CHARACTER_WIDTH = 6.4;
 const MAX_HEADING_LINE_COUNT = 3;
 
@@ -16,10 +16,9 @@ function estimateHeadingLength(name: string): number {
 export function getColumnsPerSection(
   skillNames: readonly string[],
   availableWidth: number,
-  fontScale: number,
 ): number {
   const headingWidth = Math.max(...skillNames.map(estimateHeadingLength)) * CHARACTER_WIDTH;
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, headingWidth) * fontScale + COLUMN_GAP;
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH, headingWidth) + COLUMN_GAP;
   const maxColumnCount = Math.max(1, Math.floor(availableWidth / columnWidth));
   const sectionCount = Math.ceil(skillNames.length / maxColumnCount);
   return Math.ceil(skillNames.length / sectionCount);
