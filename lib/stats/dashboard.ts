@@ -44,7 +44,11 @@ interface DashboardInput {
 export function computeDashboardStats(input: DashboardInput): DashboardStats {
   const { rangeSessions, targets, mode, labels, now } = input;
   const isCoach = mode === 'coach';
-  const skills = isCoach ? listTaggedSkills(input.sessions, targets) : [];
+  const rangeTotals = sumTargetCounts(rangeSessions);
+  // The totals of an unbounded range hold every tag, which saves a second pass over the history.
+  const history =
+    rangeSessions === input.sessions ? [{ targetCounts: rangeTotals }] : input.sessions;
+  const skills = isCoach ? listTaggedSkills(history, targets) : [];
   const selectedSkill = skills.find(({ id }) => id === input.skillId) ?? null;
   const skillId = selectedSkill?.id ?? null;
 
@@ -52,7 +56,6 @@ export function computeDashboardStats(input: DashboardInput): DashboardStats {
   const sessions = dropRightWhile(input.sessions, ({ firstRepAt }) =>
     exceedsClockSkew(firstRepAt, now),
   );
-  const rangeTotals = sumTargetCounts(rangeSessions);
   const ranking = rankTargets({ rangeTotals, sessions, targets, mode, skillId });
   const skillTable = isCoach && !selectedSkill ? buildSkillTable(rangeTotals, targets) : null;
 
