@@ -6,7 +6,8 @@ import { RedirectToWelcome } from '@/components/welcome/RedirectToWelcome';
 import { useHasProfile } from '@/lib/hooks/useSettings';
 
 export default function JoinRoute(): ReactElement {
-  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  // A link that repeats the parameter gives an array.
+  const code = String(useLocalSearchParams().code ?? '');
   const hasProfile = useHasProfile();
   if (!hasProfile) return <RedirectToWelcome joinCode={code} />;
   // The key resets the form when another link arrives while this route is open.

@@ -15,6 +15,11 @@ import type { FolderWithSummary } from '@/types/folder';
 
 import { PendingRepsWarning } from '../PendingRepsWarning';
 
+/** iOS types curly quotes and Android straight ones, and a shared name can come from either. */
+function normalizeTypedName(name: string): string {
+  return normalizeName(name).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
 function describeDeletion({ sharing, summary }: FolderWithSummary): string {
   const reps = summary.repCount > 0 ? ` and its ${formatCount(summary.repCount, 'rep')}` : '';
   if (sharing === null) return `This deletes the folder${reps} for good.`;
@@ -35,7 +40,7 @@ export function DeleteFolderDialog({ folder, onClose }: DeleteFolderDialogProps)
   const nameSchema = z
     .string()
     .refine(
-      (name) => normalizeName(name) === normalizeName(folder.name),
+      (name) => normalizeTypedName(name) === normalizeTypedName(folder.name),
       `Type “${folder.name}” to delete it.`,
     );
   const { control, handleSubmit } = useForm({

@@ -161,6 +161,16 @@ describe('delete', () => {
     expect(screen.getByLabelText('Options for Junior 3')).toBeOnTheScreen();
   });
 
+  it('accepts a straight apostrophe for a curly one', async () => {
+    const { services, storage } = await createTestServices();
+    await createFolder(services, 'Dana’s team');
+    await renderApp({ storage, route: '/folders' });
+
+    await submitDeletion('Dana’s team', "Dana's team");
+
+    expect(screen.getByLabelText(/^My Practice, /)).toBeSelected();
+  });
+
   it('keeps the folder when another name is typed', async () => {
     await renderSwitcher();
 
