@@ -20,7 +20,7 @@ const ADD_TILE_KEY = 'add';
 const LONG_PRESS_DELAY_MS = 400;
 /** A half-width tile holds two lines of about 12 characters at the default font scale. */
 const MAX_TWO_COLUMN_NAME_LENGTH = 24;
-const MIN_TWO_COLUMN_TEXT_WIDTH = 300;
+const MIN_TWO_COLUMN_TEXT_WIDTH = 320;
 /** A longer list leaves no visible room for the hint under it. */
 const MAX_TARGET_COUNT_WITH_HINT = 3;
 

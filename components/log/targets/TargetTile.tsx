@@ -11,7 +11,7 @@ import { mergeClasses } from '@/lib/theme/mergeClasses';
 import type { TargetKind } from '@/types/target';
 
 const TILE_CLASSES =
-  'flex-row items-center gap-2 rounded-[14px] border px-3 py-1 active:opacity-70';
+  'flex-row items-center gap-1 rounded-[14px] border px-3 py-1 active:opacity-70';
 
 interface TargetTileProps extends PressableProps {
   name: string;
@@ -20,7 +20,7 @@ interface TargetTileProps extends PressableProps {
 }
 
 export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProps): ReactElement {
-  const { tileHeight } = useLogLayout();
+  const { isCompact, tileHeight } = useLogLayout();
   return (
     <Pressable
       role="button"
@@ -36,7 +36,11 @@ export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProp
       style={{ minHeight: tileHeight }}
       {...props}
     >
-      <Text variant="label" className="min-w-0 flex-1 leading-[17px]" maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="label"
+        className={mergeClasses('min-w-0 flex-1', isCompact && 'text-[14px]', 'leading-[17px]')}
+        maxFontSizeMultiplier={1.5}
+      >
         {name}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={1.5}>
@@ -53,7 +57,7 @@ export function AddTargetTile({ kind }: { kind: TargetKind }): ReactElement {
     <Pressable
       role="button"
       aria-label={label}
-      className={mergeClasses(TILE_CLASSES, 'border-dashed border-muted-foreground/40')}
+      className={mergeClasses(TILE_CLASSES, 'gap-1.5 border-dashed border-muted-foreground/40')}
       style={{ minHeight: tileHeight }}
       onPress={() => router.navigate(`/target-editor?kind=${kind}`)}
     >
