@@ -18,6 +18,7 @@ async function startPreview(): Promise<void> {
 
   window.previewFaults = new Set();
   const device = createBrowserDevice(window.previewFaults);
+  window.previewStorage = device.storage;
   if (options.sample) await loadSampleData(options.sample, device);
   for (const fault of options.faults ?? []) window.previewFaults.add(fault);
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { KeyValueStorage } from '@/lib/device/deviceServices';
+
 const faultSchema = z.enum(['slowStorage', 'failingReads', 'failingWrites', 'photosDenied']);
 export type Fault = z.infer<typeof faultSchema>;
 
@@ -14,6 +16,7 @@ declare global {
   interface Window {
     /** The active faults; add or delete one to switch it at run time. */
     previewFaults: Set<Fault>;
+    previewStorage: KeyValueStorage;
   }
 }
 

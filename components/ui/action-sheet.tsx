@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { ListGroup, ListRow } from './list';
-import { usePortalHostName } from './portal-scope';
+import { useOverlayHost } from './portal-scope';
 import { Text } from './text';
 
 const MAX_HEIGHT_RATIO = 0.85;
@@ -41,7 +41,7 @@ export function ActionSheet({
   onClose,
   children,
 }: ActionSheetProps): ReactElement | null {
-  const hostName = usePortalHostName();
+  const hostName = useOverlayHost(open);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   if (!open) return null;

@@ -1,12 +1,13 @@
 import * as AlertDialogPrimitive from '@rn-primitives/alert-dialog';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
+import { FormScrollView } from './form-scroll-view';
 import { KeyboardSafeView } from './keyboard-safe-view';
-import { usePortalHostName } from './portal-scope';
+import { useOverlayHost } from './portal-scope';
 import { Text } from './text';
 
 interface AlertDialogProps {
@@ -40,7 +41,7 @@ export function AlertDialog({
   onClose,
   children,
 }: AlertDialogProps): ReactElement | null {
-  const hostName = usePortalHostName();
+  const hostName = useOverlayHost(open);
   const insets = useSafeAreaInsets();
   if (!open) return null;
 
@@ -55,10 +56,10 @@ export function AlertDialog({
                 style={{ marginTop: insets.top }}
               >
                 <AlertDialogPrimitive.Content className="shrink rounded-3xl border border-border bg-card">
-                  <ScrollView
+                  <FormScrollView
                     className="grow-0"
                     contentContainerClassName="gap-4 p-5"
-                    keyboardShouldPersistTaps="handled"
+
                     alwaysBounceVertical={false}
                   >
                     <View className="gap-2">
@@ -77,7 +78,7 @@ export function AlertDialog({
                         {error}
                       </Text>
                     )}
-                  </ScrollView>
+                  </FormScrollView>
                   <View className="flex-row flex-wrap-reverse gap-2 px-5 pb-5">
                     {cancelLabel !== null && (
                       <Button

@@ -1,7 +1,24 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { createContext, useContext, useId, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
+import { View } from 'react-native';
 
-const PortalHostNameContext = createContext<string | undefined>(undefined);
+interface PortalScopeValue {
+  hostName: string;
+  setOverlayCount: Dispatch<SetStateAction<number>>;
+}
+
+const PortalScopeContext = createContext<PortalScopeValue | null>(null);
 
 /**
  * Draws the dialogs and sheets of `children` above them. Each modal route needs its own scope,
@@ -9,14 +26,34 @@ const PortalHostNameContext = createContext<string | undefined>(undefined);
  */
 export function PortalScope({ children }: PropsWithChildren): ReactElement {
   const hostName = useId();
+  const [overlayCount, setOverlayCount] = useState(0);
+  const scope = useMemo(() => ({ hostName, setOverlayCount }), [hostName]);
   return (
-    <PortalHostNameContext value={hostName}>
-      {children}
+    <PortalScopeContext value={scope}>
+      {/* Android ignores an overlay's `aria-modal`, so the content under it is hidden here. */}
+      <View
+        className="flex-1"
+        collapsable={false}
+        importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
+      >
+        {children}
+      </View>
       <PortalHost name={hostName} />
-    </PortalHostNameContext>
+    </PortalScopeContext>
   );
 }
 
-export function usePortalHostName(): string | undefined {
-  return useContext(PortalHostNameContext);
+/** Registers an overlay with the nearest scope while `isOpen`, and returns that scope's host name. */
+export function useOverlayHost(isOpen: boolean): string {
+  const scope = useContext(PortalScopeContext);
+  if (scope === null) throw new Error('useOverlayHost requires a PortalScope ancestor');
+  const { hostName, setOverlayCount } = scope;
+
+  useEffect(() => {
+    if (!isOpen) return;
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [isOpen, setOverlayCount]);
+
+  return hostName;
 }

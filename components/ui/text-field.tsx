@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
 
+import { FocusedFieldContext } from './form-scroll-view';
 import { Text } from './text';
 
 interface TextFieldProps extends TextInputProps {
@@ -29,8 +30,10 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
   return (
-    <View className="gap-2">
+    <View ref={fieldRef} className="gap-2">
       <View aria-hidden className="flex-row items-center gap-1.5">
         {labelLeading}
         <Text variant="overline" className="shrink">
@@ -53,10 +56,12 @@ export function TextField({
         )}
         onFocus={(event) => {
           setIsFocused(true);
+          focusedFieldRef.current = fieldRef.current;
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          if (focusedFieldRef.current === fieldRef.current) focusedFieldRef.current = null;
           onBlur?.(event);
         }}
         {...props}
