@@ -1,5 +1,3 @@
-import type { z } from 'zod';
-
 import { getFolderPrefix, type StorageKey } from './keys';
 
 /** Keys include `remoteId`, so one transaction can end a folder's sharing and start another. */
@@ -15,7 +13,7 @@ export function getSyncPrefix({ folderId, remoteId }: SyncScope): string {
 /** Defines keys that are deleted when the folder's sharing ends. */
 export function defineSyncKey<Value>(
   name: string,
-  schema: z.ZodType<Value>,
+  schema: StorageKey<Value>['schema'],
 ): (scope: SyncScope, ...segments: (string | number)[]) => StorageKey<Value> {
   return (scope, ...segments) => ({
     name: getSyncPrefix(scope) + [name, ...segments].join('/'),
