@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { OutcomeIcon } from '@/components/ui/outcome-icon';
 import { Text } from '@/components/ui/text';
-import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
+import { useEffectiveCardWidth } from '@/lib/hooks/stats/useEffectiveCardWidth';
 import { formatNumber } from '@/lib/text/format';
 import { OUTCOMES, type OutcomeCounts } from '@/types/outcome';
 import type { OutcomeLabels } from '@/types/profile';
@@ -26,7 +26,7 @@ interface OutcomeCountListProps {
 
 /** One row of four when they fit, or else two rows of two. */
 export function OutcomeCountList({ counts, labels }: OutcomeCountListProps): ReactElement {
-  const { effectiveWidth } = useCardLayout();
+  const effectiveWidth = useEffectiveCardWidth();
   const items = OUTCOMES.map((outcome) => ({
     outcome,
     label: labels[outcome],

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { HitRate } from '@/components/ui/hit-rate';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
 import { Text } from '@/components/ui/text';
-import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
+import { useEffectiveCardWidth } from '@/lib/hooks/stats/useEffectiveCardWidth';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { countReps, getHitRate } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatOutcomeCount } from '@/lib/text/format';
@@ -23,7 +23,7 @@ interface OutcomeSummaryCardProps {
 
 export function OutcomeSummaryCard({ title, counts }: OutcomeSummaryCardProps): ReactElement {
   const { labels } = useSettings();
-  const isStacked = useCardLayout().effectiveWidth < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useEffectiveCardWidth() < MIN_SIDE_BY_SIDE_WIDTH;
   const alignmentClass = isStacked ? 'text-left' : 'text-right';
   const repCount = countReps(counts);
   const hits = formatOutcomeCount(counts.hit, 'hit', labels);

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { HitRate } from '@/components/ui/hit-rate';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
 import { Text } from '@/components/ui/text';
-import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
+import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
 import type { RankingRow } from '@/lib/stats/ranking';
 import type { Delta } from '@/lib/stats/trend';
 import { formatCount, formatHitRate } from '@/lib/text/format';
@@ -38,7 +38,7 @@ function describeRow({ row, rank }: RankingListItemProps): string {
 }
 
 export function RankingListItem({ row, rank }: RankingListItemProps): ReactElement {
-  const { isNarrow } = useCardLayout();
+  const isNarrow = useIsNarrowLayout();
   const { target, counts, repCount, hitRate, delta } = row;
   const isRanked = rank !== undefined;
   const name = (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
+import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
 
 interface FigureTileProps {
   label: string;
@@ -15,7 +15,7 @@ interface FigureTileProps {
 
 /** Grows to share a wrapping row with other tiles. */
 export function FigureTile({ label, value, onPress }: FigureTileProps): ReactElement {
-  const { isNarrow } = useCardLayout();
+  const isNarrow = useIsNarrowLayout();
   const cardProps = {
     'aria-label': `${label}: ${value}`,
     className: isNarrow ? 'grow px-2.5 py-2.5' : 'grow px-3 py-2.5',

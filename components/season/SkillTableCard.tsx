@@ -4,7 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, CardHeading } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useCardLayout } from '@/lib/hooks/stats/useCardLayout';
+import { useEffectiveCardWidth } from '@/lib/hooks/stats/useEffectiveCardWidth';
+import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
 import type { SkillTable } from '@/lib/stats/skillTable';
 
 import { HeatmapCell, HeatmapLegend } from './HeatmapCell';
@@ -81,7 +82,8 @@ interface SkillTableCardProps {
 
 export function SkillTableCard({ table, isSingleGroup }: SkillTableCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { effectiveWidth, isNarrow } = useCardLayout();
+  const effectiveWidth = useEffectiveCardWidth();
+  const isNarrow = useIsNarrowLayout();
   const hasLongName = table.rows.some(({ group }) => group.name.length > MAX_NAME_COLUMN_LENGTH);
   const nameColumnWidth = isSingleGroup || isNarrow || hasLongName ? 0 : NAME_COLUMN_WIDTH;
   const skillNames = table.skills.map(({ name }) => name);
