@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { FormTextField } from '@/components/ui/text-field';
+import { useDevice } from '@/lib/device/DeviceContext';
 import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { getErrorMessage } from '@/lib/services/errors';
@@ -35,7 +36,12 @@ interface DeleteFolderDialogProps {
 }
 
 export function DeleteFolderDialog({ folder, onClose }: DeleteFolderDialogProps): ReactElement {
-  const { mutate, isPending, error } = useServiceMutation(deleteFolder);
+  const device = useDevice();
+  const { mutate, isPending, error } = useServiceMutation(async (services) => {
+    // Exports and backups in the cache directory hold the folder's reps too.
+    await device.deleteCreatedFiles();
+    await deleteFolder(services, folder.id);
+  });
   const status = useSyncStatus(folder);
   const nameSchema = z
     .string()
@@ -47,7 +53,7 @@ export function DeleteFolderDialog({ folder, onClose }: DeleteFolderDialogProps)
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: '' },
   });
-  const submitForm = handleSubmit(() => mutate(folder.id, { onSuccess: onClose }));
+  const submitForm = handleSubmit(() => mutate(undefined, { onSuccess: onClose }));
 
   return (
     <AlertDialog

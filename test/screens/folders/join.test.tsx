@@ -4,10 +4,11 @@ import { createInvitationMessage } from '@/components/folders/invitation';
 import { shareFolder, unshareFolder } from '@/lib/sync/sharing';
 import { FakeApi, type Fault } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
+import { enterText } from '@/test/support/interactions';
 import { getCounterLabel, pressButton } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
-import { fillField, renderPhone } from './support';
+import { renderPhone } from './support';
 
 /** An athlete's app, while a coach shares a folder with two reps under the code GYM001. */
 async function renderJoin({ route = '/join', isOnline = true } = {}) {
@@ -21,7 +22,7 @@ async function renderJoin({ route = '/join', isOnline = true } = {}) {
 }
 
 async function submitCode(code: string) {
-  await fillField('Join code', code);
+  await enterText('Join code', code);
   await pressButton('Join');
   await advanceTime();
 }
@@ -46,7 +47,7 @@ describe('joining', () => {
   it('takes the code from a pasted invitation', async () => {
     await renderJoin();
 
-    await fillField('Join code', createInvitationMessage('Senior Coed 5', 'GYM001'));
+    await enterText('Join code', createInvitationMessage('Senior Coed 5', 'GYM001'));
 
     expect(screen.getByLabelText('Join code')).toHaveDisplayValue('GYM001');
   });
@@ -75,7 +76,7 @@ describe('join errors', () => {
     await renderJoin();
     await submitCode('ZZZZZZ');
 
-    await fillField('Join code', 'ZZZZZ');
+    await enterText('Join code', 'ZZZZZ');
 
     expect(screen.queryByText('Folder not found')).not.toBeOnTheScreen();
   });
@@ -130,7 +131,7 @@ describe('join link', () => {
   it('keeps the code through first launch', async () => {
     await renderApp({ route: '/join?code=GYM001' });
 
-    await fillField('Your name', 'Alex');
+    await enterText('Your name', 'Alex');
     await pressButton('Continue to join');
 
     expect(screen.getByLabelText('Join code')).toHaveDisplayValue('GYM001');

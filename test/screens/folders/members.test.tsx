@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { unshareFolder } from '@/lib/sync/sharing';
 import type { FakeApi } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
+import { enterText } from '@/test/support/interactions';
 import { pressButton } from '@/test/support/logScreen';
 
-import { fillField, renderPhone, renderSharing, runExternalEvent } from './support';
+import { renderPhone, renderSharing, runExternalEvent } from './support';
 
 const OTHER_COPIES_STAY = /Copies on other phones stay there\./;
 
@@ -134,7 +135,7 @@ describe('unsharing', () => {
     await pressButton('Options for shared folder My Practice');
     await pressButton('Delete');
 
-    await fillField('Type the folder name', 'My Practice');
+    await enterText('Type the folder name', 'My Practice');
     await pressButton('Delete folder');
 
     expect(listServerMemberNames(api)).toEqual(['Dana']);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import type { FakeApi } from '@/test/api/FakeApi';
 import type { TestPhone } from '@/test/api/TestPhone';
@@ -19,11 +19,6 @@ export function renderPhone(
 
 export function renderSharing(phone: TestPhone, api: FakeApi, options?: { isOnline: boolean }) {
   return renderPhone(phone, api, `/sharing/${phone.folderId}`, options);
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 /** Runs an event from outside the app, such as another phone's sync, and waits for the renders. */

@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createFolder } from '@/lib/services/folders';
 import { createTestServices } from '@/test/support/createTestServices';
+import { enterText } from '@/test/support/interactions';
 import { pressButton } from '@/test/support/logScreen';
 import { renderApp } from '@/test/support/renderApp';
-
-import { fillField } from './support';
 
 /** "My Practice" with three reps, and an empty, active "Junior 3". */
 async function seedFolders() {
@@ -28,13 +27,13 @@ async function chooseOption(folderName: string, optionLabel: string) {
 
 async function submitNewFolder(name: string) {
   await pressButton('New folder');
-  await fillField('Folder name', name);
+  await enterText('Folder name', name);
   await pressButton('Create folder');
 }
 
 async function submitDeletion(folderName: string, typedName = folderName) {
   await chooseOption(folderName, 'Delete');
-  await fillField('Type the folder name', typedName);
+  await enterText('Type the folder name', typedName);
   await pressButton('Delete folder');
 }
 
@@ -117,7 +116,7 @@ describe('new folder', () => {
   it('asks before discarding a typed name', async () => {
     await renderSwitcher();
     await pressButton('New folder');
-    await fillField('Folder name', 'Youth 2');
+    await enterText('Folder name', 'Youth 2');
 
     await pressButton('Close');
 
@@ -130,7 +129,7 @@ describe('rename', () => {
     await renderSwitcher();
 
     await chooseOption('My Practice', 'Rename');
-    await fillField('Folder name', 'Open gym');
+    await enterText('Folder name', 'Open gym');
     await pressButton('Save');
 
     expect(screen.getByLabelText(/^Open gym, 3 reps/)).toBeOnTheScreen();
@@ -188,6 +187,15 @@ describe('delete', () => {
     await submitDeletion('Junior 3');
 
     expect(screen.getByLabelText('My Practice, No reps yet')).toBeSelected();
+  });
+
+  it('deletes exported files from the cache directory', async () => {
+    const { device } = await renderApp({ storage: await seedFolders(), route: '/folders' });
+    await device.createTextFile('my-practice.csv');
+
+    await submitDeletion('My Practice');
+
+    expect(device.files.size).toBe(0);
   });
 
   it('reports a failed write in the dialog', async () => {
