@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { closeScreen } from '@/components/layout/closeScreen';
@@ -39,6 +40,7 @@ export function FolderEditor({ title, folder }: FolderEditorProps): ReactElement
 
   const submitForm = handleSubmit(({ name }) => {
     if (isPending) return;
+    Keyboard.dismiss();
     if (folder) renameMutation.mutate({ folderId: folder.id, name }, { onSuccess: closeScreen });
     else createMutation.mutate(name, { onSuccess: () => router.dismissTo('/') });
   });

@@ -40,7 +40,14 @@ function StatusLabel({ label, icon, color, variant }: StatusLabelProps): ReactEl
   return (
     <View className="pointer-events-none shrink flex-row items-center gap-1">
       <Icon as={icon} color={color} size={14} />
-      <Text variant="caption" className="shrink" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        className="shrink"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </Text>
     </View>

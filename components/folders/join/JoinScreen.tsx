@@ -67,7 +67,7 @@ export function JoinScreen({ initialCode }: { initialCode: string }): ReactEleme
             ref={field.ref}
             label="Join code"
             value={field.value}
-            placeholder="••••••"
+            placeholder="ABC123"
             hint="Get it from the person who shared the folder."
             error={fieldState.error?.message}
             className="min-h-[72px] text-center font-display text-[36px] tracking-[8px]"

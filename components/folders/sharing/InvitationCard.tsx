@@ -77,7 +77,7 @@ export function InvitationCard({ folderName, invitation }: InvitationCardProps):
     <Card className="gap-3">
       <JoinQrCode code={code} />
       <Text variant="caption" className="text-center">
-        Scan with a phone’s camera, or enter this code
+        Scan with a camera, or enter this code
       </Text>
       <JoinCodeTiles code={code} />
       <View className="flex-row flex-wrap gap-2">

@@ -4,6 +4,7 @@ import Tally5 from 'lucide-react-native/icons/tally-5';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ModalFrame } from '@/components/layout/ModalFrame';
 import { Button } from '@/components/ui/button';
@@ -25,24 +26,12 @@ export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): Rea
   const { repCount } = folder.summary;
 
   return (
-    <ModalFrame
-      title={folder.name}
-      footer={
-        <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} />}
-          <Button
-            label="Make shared"
-            loading={isPending || isSuccess}
-            onPress={() => mutate(folder.id)}
-          />
-        </>
-      }
-    >
+    <ModalFrame title={folder.name}>
       <SharingEndedNotice folder={folder} />
       <EmptyState
         icon={Users}
         title="Log one practice together"
-        message="Anyone you give the code to can see this folder and log into it from their own phone."
+        message="Anyone you give the code to can see this folder and log into it."
         className="grow-0 gap-3 px-0 py-3"
       />
       <ListGroup
@@ -70,6 +59,15 @@ export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): Rea
           description={`Yours shows as ${displayName}.`}
         />
       </ListGroup>
+      {/* Not a pinned footer: on a small screen the whole list must come before the button. */}
+      <View className="mt-auto gap-2 pt-2">
+        {error && <Notice tone="error" message={getErrorMessage(error)} />}
+        <Button
+          label="Make shared"
+          loading={isPending || isSuccess}
+          onPress={() => mutate(folder.id)}
+        />
+      </View>
     </ModalFrame>
   );
 }

@@ -7,7 +7,7 @@ import type { SyncProgress } from '@/types/sync';
 
 import { formatProgressPercent } from '../syncStatusDisplay';
 
-const LABELS = { upload: 'Uploading past reps', download: 'Downloading past reps' };
+const LABELS = { upload: 'Past reps uploaded', download: 'Past reps downloaded' };
 
 export function TransferProgress({ progress }: { progress: SyncProgress }): ReactElement {
   const label = LABELS[progress.direction];

@@ -18,7 +18,7 @@ import { JoinCodeTiles } from '../sharing/JoinCodeTiles';
 import { TransferProgress } from '../sharing/TransferProgress';
 
 function getCaption({ sharing }: Folder, memberCount: number): string {
-  if (sharing === null) return 'Log from several phones';
+  if (sharing === null) return 'Log as a team';
   if (sharing.memberId === null) return 'Waiting for a code';
   if (memberCount > 1) return `${formatCount(memberCount, 'person', 'people')} logging`;
   return sharing.isOwner ? 'Just you so far' : 'Shared with you';

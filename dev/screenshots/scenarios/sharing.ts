@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 
 import type { FakeFolder } from '@/test/api/FakeFolder';
 import type { FakeServer } from '@/test/api/FakeServer';
@@ -149,6 +150,15 @@ defineScenarios([
       await waitForText(page, /^[1-9]\d%$/);
     },
   },
+  {
+    ...coach,
+    name: 'sharing-expired',
+    steps: async (page) => {
+      await logOffline(page);
+      await page.clock.setFixedTime(addDays(new Date(), 8));
+      await getButton(page, 'Invite').click();
+    },
+  },
   { ...coach, name: 'sharing-offline', steps: pressAfter(logOffline, 'Invite') },
   { ...coach, name: 'sharing-failed', steps: pressAfter(logRejectedRep, 'Invite') },
   { ...coach, name: 'sharing-remove', steps: pressAfter(shareWithTeam, 'Remove Alex') },
@@ -178,7 +188,7 @@ defineScenarios([
   { ...coach, name: 'folders-offline', steps: logOffline },
   { ...coach, name: 'folders-failed', steps: logRejectedRep },
   { ...athlete, name: 'folders-sharing-ended', steps: loseMembership },
-  { ...coach, name: 'log-offline', steps: pressAfter(logOffline, 'Close') },
+  { ...coach, name: 'sharing-log-header', steps: pressAfter(logOffline, 'Close') },
   { ...joinLink, name: 'join-empty', route: '/join' },
   {
     ...joinLink,

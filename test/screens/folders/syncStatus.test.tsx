@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { joinFolder } from '@/lib/sync/join';
 import { downloadNextPage } from '@/lib/sync/download';
+import { joinFolder } from '@/lib/sync/join';
 import { shareFolder } from '@/lib/sync/sharing';
 import { uploadNextItems } from '@/lib/sync/upload';
 import { FakeApi } from '@/test/api/FakeApi';
@@ -94,7 +94,7 @@ describe('an interrupted first transfer of 1,000 reps', () => {
   it('shows the progress of the upload', async () => {
     await renderPartialUpload();
 
-    expect(screen.getByLabelText('Uploading past reps')).toHaveAccessibilityValue({ now: 50 });
+    expect(screen.getByLabelText('Past reps uploaded')).toHaveAccessibilityValue({ now: 50 });
   });
 
   it('completes the upload after reconnecting', async () => {
@@ -117,6 +117,6 @@ describe('an interrupted first transfer of 1,000 reps', () => {
     await renderPhone(member, api, '/folders', { isOnline: false });
 
     // The first page holds 500 of 1,003 records: the reps, two sessions and one target.
-    expect(screen.getByLabelText('Downloading past reps')).toHaveAccessibilityValue({ now: 50 });
+    expect(screen.getByLabelText('Past reps downloaded')).toHaveAccessibilityValue({ now: 50 });
   });
 });
