@@ -2,7 +2,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { MergedSession } from '@/types/session';
 
-export type HistoryItem =
+type HistoryItem =
   | { type: 'month'; key: string; month: Date }
   | { type: 'session'; key: string; session: MergedSession };
 

@@ -5,11 +5,6 @@ import { createTestServices } from '@/test/support/createTestServices';
 import { pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
-async function openTab(name: string) {
-  fireEvent.press(screen.getByLabelText(`${name} tab`));
-  await advanceTime();
-}
-
 describe('acceptance check 7: the hit label is renamed to "Stuck"', () => {
   async function renameHitLabel() {
     const { storage, addTarget } = await createTestServices();
@@ -18,7 +13,8 @@ describe('acceptance check 7: the hit label is renamed to "Stuck"', () => {
     await pressButton('Outcome labels');
     fireEvent.changeText(screen.getByDisplayValue('Hit'), 'Stuck');
     await pressButton('Save');
-    await openTab('Log');
+    fireEvent.press(screen.getByLabelText('Log tab'));
+    await advanceTime();
     return device;
   }
 
@@ -30,7 +26,8 @@ describe('acceptance check 7: the hit label is renamed to "Stuck"', () => {
   it('exports a hit with outcome "hit" and label "Stuck"', async () => {
     const device = await renameHitLabel();
     await tapOutcome('Stuck');
-    await openTab('Dashboard');
+    fireEvent.press(screen.getByLabelText('Dashboard tab'));
+    await advanceTime();
     await pressButton('Export CSV');
 
     const csv = Papa.parse(device.sharedFiles[0]!.text!, { header: true, skipEmptyLines: true });
