@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from './interactions';
 import { advanceTime } from './renderApp';
 
-/** Presses the button called `name` and waits for its writes and renders. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+export function pressButton(name: string | RegExp) {
+  return pressControl(name, 'button');
 }
 
 /** Taps an outcome button (`'Hit'`), a floor cell (`'Hit, Center'`) or the large button. */

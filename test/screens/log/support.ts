@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/lib/services/profile';
 import { createTestServices } from '@/test/support/createTestServices';
+import { pressControl } from '@/test/support/interactions';
 import type { MemoryStorage } from '@/test/support/MemoryStorage';
 import { readRawReps } from '@/test/support/recount';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 export const WRITE_DELAY_MS = 500;
 
@@ -52,7 +53,6 @@ export function delayWrites(storage: MemoryStorage) {
   };
 }
 
-export async function toggleFloorView() {
-  fireEvent.press(screen.getByRole('switch', { name: 'Floor view' }));
-  await advanceTime();
+export function toggleFloorView() {
+  return pressControl('Floor view', 'switch');
 }
