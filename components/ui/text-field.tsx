@@ -45,7 +45,7 @@ export function TextField({
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.mutedForeground}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.7}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={mergeClasses(
           'min-h-[52px] rounded-[14px] border border-border bg-card px-3.5 py-3 font-normal text-[16px] text-foreground',

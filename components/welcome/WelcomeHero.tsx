@@ -28,6 +28,7 @@ export function WelcomeHero(): ReactElement {
         <Text
           variant={isCompact ? 'caption' : 'body'}
           className="text-center text-muted-foreground"
+          maxFontSizeMultiplier={1.3}
         >
           One tap a rep. See what’s ready to compete.
         </Text>

@@ -48,8 +48,8 @@ export function WelcomeScreen({ isInvited }: WelcomeScreenProps): ReactElement {
             control={control}
             name="displayName"
             label="Your name"
-            placeholder="First name or nickname"
-            hint={isInvited ? 'Your team will see this name on the reps you log.' : undefined}
+            placeholder="First name"
+            hint={isInvited ? 'Your team sees it on the reps you log.' : undefined}
             autoCapitalize="words"
             autoComplete="given-name"
             autoCorrect={false}
