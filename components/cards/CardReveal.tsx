@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { MAX_BANNER_HEIGHT } from '@/components/cards/reveal/RevealBanner';
 import { TimedReveal } from '@/components/cards/reveal/TimedReveal';
 import { isCardHidden } from '@/lib/cards/collection';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { clearCardReveals, dismissCardReveal, useCardRevealStore } from '@/stores/cardRevealStore';
+
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.48;
 
 /**
  * Shows newly earned cards one at a time. It never draws outside its parent, and only the banner
@@ -16,7 +17,8 @@ export const CardReveal = memo(function CardReveal(): ReactElement {
   const { hideDubiousCards } = useSettings();
   const isFocused = useIsFocused();
   const queue = useCardRevealStore((state) => state.queue);
-  const [availableHeight, setAvailableHeight] = useState(MAX_BANNER_HEIGHT);
+  const maxHeight = useWindowDimensions().width * MAX_HEIGHT_TO_WIDTH_RATIO;
+  const [availableHeight, setAvailableHeight] = useState(maxHeight);
 
   useEffect(() => clearCardReveals, []);
   useEffect(() => {
@@ -32,7 +34,7 @@ export const CardReveal = memo(function CardReveal(): ReactElement {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-3 bottom-1 top-2"
+      className="absolute inset-x-2 bottom-1 top-0"
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
     >
       {isFocused && currentCard && (
@@ -40,7 +42,7 @@ export const CardReveal = memo(function CardReveal(): ReactElement {
           key={currentCard.card.id}
           collectedCard={currentCard}
           queuedCount={queuedCards.length}
-          height={Math.min(availableHeight, MAX_BANNER_HEIGHT)}
+          height={Math.min(availableHeight, maxHeight)}
         />
       )}
     </View>

@@ -24,7 +24,7 @@ describe('milestones', () => {
 
   test('a locked card shows its progress', async () => {
     await renderWithReps('/cards', { hit: 7 });
-    expect(screen.getByLabelText(/^10 hits, locked Common card/)).toHaveTextContent(/7 \/ 10/);
+    expect(screen.getByLabelText(/^10 hits, locked Common card/)).toHaveTextContent(/7\/10/);
   });
 
   test('a locked card opens without export actions', async () => {
@@ -80,7 +80,7 @@ describe('stat cards', () => {
     expect(screen.getByRole('img', { name: expectedName })).toBeOnTheScreen();
   });
 
-  test('a skill without reps has no card', async () => {
+  test('a folder without reps shows the empty state', async () => {
     await renderWithReps('/cards');
     await selectTab('Stat cards');
     expect(screen.getByText('Put your stats on a card')).toBeOnTheScreen();

@@ -15,7 +15,7 @@ export function GoalProgress({
     <View className="gap-1">
       <ProgressBar label="Progress" fraction={count / card.threshold} />
       <Text variant="caption" className="text-xs">
-        {formatNumber(count)} / {formatNumber(card.threshold)}
+        {formatNumber(count)}/{formatNumber(card.threshold)}
       </Text>
     </View>
   );

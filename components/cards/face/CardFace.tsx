@@ -37,6 +37,7 @@ export function CardFace(props: CardFaceProps): ReactElement {
         height: width / CARD_ASPECT_RATIO,
         padding: frameWidth,
         borderRadius: radius,
+        overflow: 'hidden',
       }}
     >
       <View

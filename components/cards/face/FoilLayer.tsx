@@ -9,7 +9,7 @@ import type { AnimatedTilt } from '@/lib/hooks/cards/useCardTilt';
 /** How far the gradient extends past each side, in card widths. */
 const OVERHANG_RATIO = 0.7;
 /** How far it slides at full tilt, in card widths. A band must not leave the card. */
-const TRAVEL_RATIO = 0.4;
+const TRAVEL_RATIO = 0.32;
 
 interface FoilLayerProps {
   band: FoilBand;
@@ -27,16 +27,26 @@ export function FoilLayer({ band, cardWidth, tilt }: FoilLayerProps): ReactEleme
   }));
 
   return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, { left: -overhang, right: -overhang }, slideStyle]}
-    >
+    <Animated.View style={[styles.layer, { left: -overhang, right: -overhang }, slideStyle]}>
       <LinearGradient
         colors={band.colors}
         locations={band.locations}
         start={[0, 0]}
         end={[1, 1]}
-        style={StyleSheet.absoluteFill}
+        style={styles.gradient}
       />
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // iOS keeps each gradient as a bitmap. At half size, scaled up, it takes a quarter of the memory.
+  gradient: { width: '50%', height: '50%', transform: [{ scale: 2 }] },
+});

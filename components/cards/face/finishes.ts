@@ -19,8 +19,8 @@ export interface Finish {
   accentColor: string;
   glowColor: string;
   groundColor: string;
-  /** Replaces `glowColor` behind the exported card, where a dimmed gold would look brown. */
-  storyGlowColor?: string;
+  /** Replaces `glowColor` behind the card, where a dimmed gold would look brown. */
+  backdropGlowColor?: string;
   foilBands: FoilBand[];
   sparkleCount: number;
   hasCrosshatch?: boolean;
@@ -114,7 +114,7 @@ export const FINISHES: Record<Rarity, Finish> = {
     accentColor: '#d97706',
     glowColor: '#b45f06',
     groundColor: '#2a0730',
-    storyGlowColor: '#c0267a',
+    backdropGlowColor: '#c0267a',
     foilBands: [
       {
         colors: [

@@ -9,9 +9,9 @@ import { FlippingCard } from '@/components/cards/reveal/FlippingCard';
 import { Text } from '@/components/ui/text';
 import type { CardContent } from '@/lib/cards/cardContent';
 
-export const MAX_BANNER_HEIGHT = 156;
 /** Below this height there is no room for the hint line or for enlarged text. */
 const COMPACT_BANNER_HEIGHT = 136;
+const LARGE_BANNER_HEIGHT = 176;
 
 interface RevealBannerProps {
   content: CardContent;
@@ -31,7 +31,8 @@ export function RevealBanner({
   onOpen,
   onDismiss,
 }: RevealBannerProps): ReactElement {
-  const { glowColor, groundColor, inkColor, accentColor } = FINISHES[content.finish];
+  const { glowColor, backdropGlowColor, groundColor, inkColor, accentColor } =
+    FINISHES[content.finish];
   const isCompact = height < COMPACT_BANNER_HEIGHT;
   const maxFontScale = isCompact ? 1 : 1.2;
 
@@ -40,8 +41,8 @@ export function RevealBanner({
       className="overflow-hidden rounded-[20px] border"
       style={{ height, backgroundColor: groundColor, borderColor: accentColor }}
     >
-      <View className="absolute inset-y-0 -left-2/3 right-0">
-        <Sunburst glowColor={glowColor} groundColor={groundColor} />
+      <View className="absolute inset-y-0 -left-2/3 right-0 opacity-70">
+        <Sunburst glowColor={backdropGlowColor ?? glowColor} groundColor={groundColor} />
       </View>
       <Pressable
         role="button"
@@ -60,7 +61,9 @@ export function RevealBanner({
             maxFontSizeMultiplier={1}
             numberOfLines={1}
             adjustsFontSizeToFit
-            className="text-[26px] text-white"
+            className={
+              height < LARGE_BANNER_HEIGHT ? 'text-[26px] text-white' : 'text-[32px] text-white'
+            }
           >
             {content.title}
           </Text>

@@ -41,7 +41,7 @@ export function StoryImage({
       ]}
     >
       <Sunburst
-        glowColor={finish.storyGlowColor ?? finish.glowColor}
+        glowColor={finish.backdropGlowColor ?? finish.glowColor}
         groundColor={finish.groundColor}
       />
       {SPARKLE_FIELD_TOPS_PX.map((top) => (

@@ -22,7 +22,7 @@ async function openStatCard(page: Page, name: RegExp): Promise<void> {
   await waitForCard(page);
 }
 
-async function logHits(page: Page, label: string, clickCount: number): Promise<void> {
+async function logHits(page: Page, label: string | RegExp, clickCount: number): Promise<void> {
   await page.getByRole('button', { name: label, exact: true }).click({ clickCount });
   await page.getByLabel(/^New card/).waitFor();
 }
@@ -138,8 +138,18 @@ defineScenarios([
   {
     name: 'card-reveal',
     route: '/',
-    sample: 'one-rep',
-    steps: (page) => logHits(page, 'Hit', 5),
+    sample: 'athlete',
+    steps: (page) => logHits(page, 'Hit', 25),
+    captureDelayMs: REVEAL_DELAY_MS,
+  },
+  {
+    name: 'card-reveal-floor-long-labels',
+    route: '/',
+    sample: 'long-names',
+    steps: async (page) => {
+      await page.getByRole('switch', { name: 'Floor view' }).click();
+      await logHits(page, /^(All|The rest):/, 2);
+    },
     captureDelayMs: REVEAL_DELAY_MS,
   },
 ]);
