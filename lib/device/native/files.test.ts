@@ -14,12 +14,10 @@ async function writeFile(fileName: string, parts: string[]) {
 function mockPickedDocument(name: string, text: string) {
   const cachedCopy = new File(Paths.cache, 'picker-copy');
   cachedCopy.write(text);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name, uri: cachedCopy.uri, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name, uri: cachedCopy.uri, lastModified: 0 }],
+  });
   return cachedCopy;
 }
 
