@@ -111,7 +111,7 @@ describe('the weakest skill', () => {
   });
 
   it('is not named with 4 reps', () => {
-    const skills = [buildRow('Lib', { hit: 6 }), buildRow('Full-up', { bobble: 4 })];
+    const skills = [buildRow('Lib', { hit: 5, bobble: 1 }), buildRow('Full-up', { bobble: 4 })];
 
     expect(getTightenSentence(skills)).toContain('Left at 50%.');
   });

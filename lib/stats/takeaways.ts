@@ -36,11 +36,14 @@ function describeMisses(counts: OutcomeCounts, labels: OutcomeLabels): string {
     : `Most common fall: ${labels[fall]} (${formatNumber(counts[fall])}).`;
 }
 
-function findWeakestSkill(skillTable: SkillTable | null, groupId: string): SkillCell | undefined {
-  const cells = skillTable?.rows.find(({ group }) => group.id === groupId)?.cells ?? [];
+/** A skill above the group's own hit rate is never named: the misses are then mostly elsewhere. */
+function findWeakestSkill(skillTable: SkillTable | null, row: RankingRow): SkillCell | undefined {
+  const cells = skillTable?.rows.find(({ group }) => group.id === row.target.id)?.cells ?? [];
   const eligibleCells = cells.filter(
     ({ skill, counts }) =>
-      skill.status === 'active' && countReps(counts) >= MIN_RANKED_REP_COUNT && hasMisses(counts),
+      skill.status === 'active' &&
+      countReps(counts) >= MIN_RANKED_REP_COUNT &&
+      counts.hit / countReps(counts) <= row.counts.hit / row.repCount,
   );
   return minBy(eligibleCells, ({ counts }) => getHitRate(counts));
 }
@@ -51,11 +54,12 @@ function describeHighest({ target, hitRate }: RankingRow): Takeaway {
 }
 
 function describeLowest(
-  { target, hitRate, counts }: RankingRow,
+  row: RankingRow,
   labels: OutcomeLabels,
   skillTable: SkillTable | null,
 ): Takeaway {
-  const weakest = findWeakestSkill(skillTable, target.id);
+  const { target, hitRate, counts } = row;
+  const weakest = findWeakestSkill(skillTable, row);
   const skillClause = weakest
     ? `, weakest on ${weakest.skill.name} (${formatHitRate(getHitRate(weakest.counts))})`
     : '';
