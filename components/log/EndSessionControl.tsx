@@ -45,7 +45,7 @@ export function EndSessionControl({ hasOpenSession }: { hasOpenSession: boolean 
         <AlertDialog
           open
           title="Session ended"
-          description={`${formatCount(countReps(endedSession.counts), 'rep')} in ${formatElapsedTime(endedSession.startedAt, endedSession.endsAt)}.`}
+          description={`${formatCount(countReps(endedSession.counts), 'rep')} in ${formatElapsedTime(endedSession.startedAt, endedSession.lastRepAt)}.`}
           confirmLabel="See recap"
           cancelLabel="Done"
           onConfirm={() => openRecap(endedSession.id)}

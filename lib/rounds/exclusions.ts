@@ -1,6 +1,9 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
+import { offsetTimestamp } from '@/lib/sessions/timestamps';
 import type { GroupExclusion } from '@/types/logSelection';
+import type { Rep } from '@/types/rep';
+import type { MergedSession } from '@/types/session';
 
 /** How long before a session's first rep a group can be left out of it. */
 const MAX_LEAD_TIME_MS = hoursToMilliseconds(3);
@@ -53,4 +56,18 @@ export function toggleExclusion(
   return exclusions.map((exclusion) =>
     exclusion === openExclusion ? { ...exclusion, endedAt: timestamp } : exclusion,
   );
+}
+
+/** The part of `session` that an archived group missed: from its own last rep to the latest one. */
+export function createArchivedExclusion(
+  groupId: string,
+  session: MergedSession,
+  reps: readonly Rep[],
+): GroupExclusion {
+  const lastGroupRep = reps.findLast((rep) => rep.targetId === groupId);
+  return {
+    groupId,
+    startedAt: lastGroupRep ? offsetTimestamp(lastGroupRep.at, 1) : session.startedAt,
+    endedAt: offsetTimestamp(session.lastRepAt, 1),
+  };
 }

@@ -10,9 +10,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
-import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
-import { useActiveFolder, useActiveMode } from '@/lib/hooks/useSettings';
-import { updateTarget } from '@/lib/services/targets';
+import { useSaveTarget } from '@/lib/hooks/log/useSaveTarget';
+import { useActiveMode } from '@/lib/hooks/useSettings';
 import { isTargetNameTaken } from '@/lib/text/inputSchemas';
 import { type NamedTarget, TARGET_KIND_BY_MODE } from '@/types/target';
 
@@ -21,23 +20,36 @@ const SECTIONS = [
   { kind: 'skill', title: 'Skills' },
 ];
 
-export function ArchivedTargetList({ targets }: { targets: NamedTarget[] }): ReactElement {
-  const folderId = useActiveFolder().id;
-  const archivedTargets = selectArchivedTargets(targets, TARGET_KIND_BY_MODE[useActiveMode()]);
+function RestoreButton({
+  target,
+  isNameTaken,
+}: {
+  target: NamedTarget;
+  isNameTaken: boolean;
+}): ReactElement {
+  const { id: targetId, kind, name, note } = target;
   const showToast = useToast();
   const showError = useShowError();
-  const updateMutation = useServiceMutation(updateTarget);
+  const { mutateAsync: saveTarget } = useSaveTarget({ kind, targetId }, showError);
 
-  function restoreTarget({ id, name }: NamedTarget): void {
-    if (isTargetNameTaken(name, targets)) {
-      router.navigate(`/target-editor?targetId=${id}`);
-      return;
-    }
-    updateMutation.mutate(
-      { folderId, targetId: id, archived: false },
-      { onSuccess: () => showToast(`${name} restored`), onError: showError },
-    );
+  function restoreTarget(): void {
+    if (isNameTaken) router.navigate(`/target-editor?targetId=${targetId}`);
+    else saveTarget({ name, note }).then(() => showToast(`${name} restored`), showError);
   }
+
+  return (
+    <Button
+      label="Restore"
+      aria-label={`Restore ${name}`}
+      variant="link"
+      size="compact"
+      onPress={restoreTarget}
+    />
+  );
+}
+
+export function ArchivedTargetList({ targets }: { targets: NamedTarget[] }): ReactElement {
+  const archivedTargets = selectArchivedTargets(targets, TARGET_KIND_BY_MODE[useActiveMode()]);
 
   if (archivedTargets.length === 0) {
     return (
@@ -62,12 +74,9 @@ export function ArchivedTargetList({ targets }: { targets: NamedTarget[] }): Rea
                 label={target.name}
                 description={target.note || undefined}
                 trailing={
-                  <Button
-                    label="Restore"
-                    aria-label={`Restore ${target.name}`}
-                    variant="link"
-                    size="compact"
-                    onPress={() => restoreTarget(target)}
+                  <RestoreButton
+                    target={target}
+                    isNameTaken={isTargetNameTaken(target.name, targets)}
                   />
                 }
               />

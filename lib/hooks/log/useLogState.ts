@@ -24,6 +24,7 @@ export interface LogState {
   taggableSkills: NamedTarget[];
   skillTag: NamedTarget | null;
   openSession: MergedSession | null;
+  previousSessionEndsAt: string | null;
   reps: Rep[];
   exclusions: GroupExclusion[];
   excludedGroupIds: string[];
@@ -62,6 +63,7 @@ export function useLogState(snapshot: LogSnapshot): LogState {
     taggableSkills,
     skillTag: taggableSkills.find(({ id }) => id === selection.skillTagId) ?? null,
     openSession,
+    previousSessionEndsAt,
     reps: openSession ? snapshot.reps : [],
     exclusions,
     excludedGroupIds: getExcludedGroupIds(exclusions),

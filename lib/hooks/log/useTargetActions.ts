@@ -20,7 +20,7 @@ export interface TargetActions {
 }
 
 export function useTargetActions(
-  { kind, listedTargets, openSession, exclusions }: LogState,
+  { kind, listedTargets, openSession, previousSessionEndsAt, exclusions }: LogState,
   onError: (error: unknown) => void,
 ): TargetActions {
   const device = useDevice();
@@ -46,10 +46,11 @@ export function useTargetActions(
     },
 
     toggleGroupExclusion(groupId) {
-      // The change takes the timestamp of a rep tapped now, so it follows every known rep.
+      // Like a rep, the change follows the last known rep or session end despite clock skew.
       const now = services.getNow();
-      const timestamp = openSession
-        ? getRepTimestamp(now, offsetTimestamp(openSession.lastRepAt, 1))
+      const lastEventAt = openSession?.lastRepAt ?? previousSessionEndsAt;
+      const timestamp = lastEventAt
+        ? getRepTimestamp(now, offsetTimestamp(lastEventAt, 1))
         : now.toISOString();
       void updateSelection({ exclusions: toggleExclusion(exclusions, groupId, timestamp) });
     },

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/lib/services/profile';
+import { endSession as endStoredSession } from '@/lib/services/sessions';
+import { updateTarget } from '@/lib/services/targets';
 import { pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { DEFAULT_LABELS } from '@/types/profile';
@@ -197,6 +199,19 @@ describe('a group that is left out', () => {
     expectRound(2, 'All hit', 5);
   });
 
+  it('is left out after a faster clock ended the previous session', async () => {
+    const { storage, services, folderId, groupIds, logOutcomes, advanceMinutes } =
+      await seedGroups();
+    advanceMinutes(5);
+    await logOutcomes(groupIds[0], ['hit']);
+    await endStoredSession(services, folderId);
+    await renderApp({ storage });
+
+    await excludeGroup('A');
+
+    expectRound(1, 'All hit', 4);
+  });
+
   it('disables the large button when it was the last one', async () => {
     await renderGroups();
 
@@ -204,4 +219,17 @@ describe('a group that is left out', () => {
 
     expect(screen.getByLabelText('All hit')).toBeDisabled();
   });
+});
+
+it('restoring an archived group does not reopen the rounds that it missed', async () => {
+  const { storage, services, folderId, groupIds } = await seedGroups();
+  await updateTarget(services, { folderId, targetId: groupIds[0], archived: true });
+  await renderApp({ storage });
+  for (const name of 'BCDE') await tapOutcome(`Bobble, ${name}`);
+
+  await pressButton('Archived (1)');
+  await pressButton('Restore A');
+  await pressButton('Back to Log');
+
+  expectRound(2, 'All hit', 5);
 });
