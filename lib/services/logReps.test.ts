@@ -1,9 +1,11 @@
 import { splitIntoBatches } from '@/lib/rounds/repBatches';
-import { StorageWriteError } from '@/lib/storage/errors';
-import { createTestServices } from '@/test/support/createTestServices';
+import { StorageWriteError, UnreadableValueError } from '@/lib/storage/errors';
+import { getSummaryKey } from '@/lib/storage/keys';
+import { createTestServices, openServices } from '@/test/support/createTestServices';
 import { expectFiguresToEqualRecount, readRawReps } from '@/test/support/recount';
 import { OUTCOMES } from '@/types/outcome';
 
+import { createFolder } from './folders';
 import { logReps } from './logReps';
 import { endSession, getCurrentSession, listSessions } from './sessions';
 
@@ -89,4 +91,24 @@ test('logging resumes when full storage has room again', async () => {
   storage.isFull = false;
   await logOutcomes(targetId, ['hit']);
   expect(readRawReps(storage).map((rep) => rep.outcome)).toEqual(['hit']);
+});
+
+describe('with an unreadable folder summary', () => {
+  async function damageSummary() {
+    const { storage, folderId, targetId, logOutcomes } = await setUpFolder();
+    await logOutcomes(targetId, ['hit']);
+    storage.values.set(getSummaryKey(folderId).name, '{');
+    return { services: openServices(storage), folderId, entries: [{ targetId, outcome: 'hit' }] };
+  }
+
+  test('logging in another folder works', async () => {
+    const { services, entries } = await damageSummary();
+    const { id: folderId } = await createFolder(services, 'Camp');
+    expect((await logReps(services, { folderId, entries })).reps).toHaveLength(1);
+  });
+
+  test('logging in its own folder is refused', async () => {
+    const { services, folderId, entries } = await damageSummary();
+    await expect(logReps(services, { folderId, entries })).rejects.toThrow(UnreadableValueError);
+  });
 });

@@ -12,11 +12,27 @@ import { getSessionKey, getSummaryKey } from './keys';
 import { appendSessionId, readSessionIds } from './sessionIndex';
 import type { Transaction } from './Transaction';
 
-export async function readFolderSummary(
+async function readStoredSummary(
   transaction: Transaction,
   folderId: string,
 ): Promise<FolderSummary> {
   return (await transaction.get(getSummaryKey(folderId))) ?? EMPTY_FOLDER_SUMMARY;
+}
+
+/**
+ * Card counters need every folder's summary, so an unreadable one is recomputed rather than left to
+ * block logging in all folders. Only writes to its own folder fail.
+ */
+export async function readFolderSummary(
+  transaction: Transaction,
+  folderId: string,
+): Promise<FolderSummary> {
+  try {
+    return await readStoredSummary(transaction, folderId);
+  } catch (error) {
+    if (!(error instanceof UnreadableValueError)) throw error;
+    return summarizeFolder(await readMergedSessions(transaction, folderId));
+  }
 }
 
 export function readStoredSessions(
@@ -74,7 +90,7 @@ export async function writeSessions(
   folderId: string,
   sessions: readonly StoredSession[],
 ): Promise<void> {
-  const summary = await readFolderSummary(transaction, folderId);
+  const summary = await readStoredSummary(transaction, folderId);
   const latest = await readLatestSession(transaction, folderId);
   const changedStartTimes: string[] = [];
   for (const session of sessions) {

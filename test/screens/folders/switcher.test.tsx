@@ -71,10 +71,11 @@ describe('folder list', () => {
     expect(screen).toHavePathname('/folders');
   });
 
-  it('reports an unreadable summary', async () => {
+  it('reports a folder that can be neither read nor recounted', async () => {
     const storage = await seedFolders();
-    const summaryKey = [...storage.values.keys()].find((key) => key.endsWith('summary'))!;
-    storage.values.set(summaryKey, '{');
+    for (const key of storage.values.keys()) {
+      if (/(summary|sessionCount)$/.test(key)) storage.values.set(key, '{');
+    }
 
     await renderApp({ storage, route: '/folders' });
 
