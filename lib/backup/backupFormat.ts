@@ -90,7 +90,8 @@ const repsRecordSchema = z.object({
   type: z.literal('reps'),
   sessionId: idSchema,
   targetIds: z.array(idSchema),
-  loggerNames: z.array(displayNameSchema),
+  // A name from another API client may be blank, and the backup must still restore.
+  loggerNames: z.array(displayNameSchema.or(z.string().max(30).regex(/^\s+$/))),
   rows: z.array(repRowSchema).max(MAX_ROWS_PER_RECORD),
 });
 export type RepsRecord = z.infer<typeof repsRecordSchema>;
