@@ -15,8 +15,7 @@ interface AlertDialogProps {
   title: string;
   description: string;
   confirmLabel: string;
-  /** Null leaves only the confirm button. */
-  cancelLabel?: string | null;
+  cancelLabel?: string;
   destructive?: boolean;
   confirmDisabled?: boolean;
   loading?: boolean;
@@ -46,7 +45,11 @@ export function AlertDialog({
   if (!open) return null;
 
   return (
-    <AlertDialogPrimitive.Root open onOpenChange={() => onClose()} className="absolute">
+    <AlertDialogPrimitive.Root
+      open
+      onOpenChange={loading ? undefined : () => onClose()}
+      className="absolute"
+    >
       <AlertDialogPrimitive.Portal hostName={hostName}>
         <Animated.View aria-modal entering={FadeIn.duration(140)} style={StyleSheet.absoluteFill}>
           <View className="flex-1 bg-black/60">
@@ -80,14 +83,13 @@ export function AlertDialog({
                     )}
                   </FormScrollView>
                   <View className="flex-row flex-wrap-reverse gap-2 px-5 pb-5">
-                    {cancelLabel !== null && (
-                      <Button
-                        label={cancelLabel}
-                        variant="secondary"
-                        className="grow"
-                        onPress={() => onClose()}
-                      />
-                    )}
+                    <Button
+                      label={cancelLabel}
+                      variant="secondary"
+                      className="grow"
+                      disabled={loading}
+                      onPress={() => onClose()}
+                    />
                     <Button
                       label={confirmLabel}
                       variant={destructive ? 'destructive' : 'primary'}
