@@ -1,6 +1,6 @@
 import { useShowError } from '@/components/log/useShowError';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
-import { retryFailedItems } from '@/lib/sync/upload';
+import { retryFailedItems } from '@/lib/sync/failedItems';
 
 /** Returns a function that queues the folder's rejected changes again. */
 export function useRetrySync(folderId: string): () => void {

@@ -2,9 +2,10 @@ import { renameFolder } from '@/lib/services/folders';
 import { FakeApi } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone, syncPhones } from '@/test/api/TestPhone';
 
+import { retryFailedItems } from './failedItems';
 import { joinFolder } from './join';
 import { listSharingEndedFolders, unshareFolder } from './sharing';
-import { retryFailedItems, uploadNextItems } from './upload';
+import { uploadNextItems } from './upload';
 
 const NEXT_REP_REQUEST = { count: 1, requestPattern: /reps/ };
 

@@ -1,6 +1,3 @@
-import type { ServiceContext } from '@/lib/services/context';
-import { readFolder } from '@/lib/storage/folderRepository';
-import { readProfile } from '@/lib/storage/profileRepository';
 import { SyncQueue } from '@/lib/storage/syncQueue';
 import { patchSyncState } from '@/lib/storage/syncState';
 import type { Transaction } from '@/lib/storage/Transaction';
@@ -10,9 +7,8 @@ import { enqueueBacklogBatch } from './backlog';
 import type { SyncContext } from './context';
 import { renewInvitation } from './invitations';
 import { MAX_BATCH_SIZE } from './limits';
-import { awaitMemberResponse, type Membership, runIfCurrent, runIfShared } from './membership';
+import { awaitMemberResponse, type Membership, runIfCurrent } from './membership';
 import { selectRequestItems, sendChanges } from './sendChanges';
-import { getStoredStatus } from './status';
 
 async function prepareRequestItems(
   transaction: Transaction,
@@ -54,38 +50,4 @@ export async function uploadNextItems(
     await patchSyncState(transaction, membership, { lastSyncAt: context.getNow().toISOString() });
   });
   return true;
-}
-
-/** Moves up to `maxCount` items from the failed queue to the pending queue. */
-async function requeueFailedItems(
-  transaction: Transaction,
-  membership: Membership,
-  maxCount: number,
-): Promise<void> {
-  const failedQueue = new SyncQueue(transaction, membership, 'failed');
-  const items = await failedQueue.readFirstItems(maxCount);
-  const lastItem = items.at(-1);
-  if (!lastItem) return;
-
-  // A name has no revision, so resending an old one would overwrite a newer one.
-  const { name } = await readFolder(transaction, membership.folderId);
-  const { displayName } = await readProfile(transaction);
-  const changes = items.map(({ change }) => {
-    if (change.kind === 'folderName') return { ...change, name };
-    if (change.kind === 'displayName') return { ...change, displayName };
-    return change;
-  });
-  await failedQueue.removeItemsThrough(lastItem.id);
-  await new SyncQueue(transaction, membership, 'pending').appendChanges(changes);
-}
-
-/** Queues the folder's failed items again, one batch a transaction. */
-export async function retryFailedItems(context: ServiceContext, folderId: string): Promise<void> {
-  // The count is read once, because an item can fail again while later ones are still being moved.
-  const failedCount = (await getStoredStatus(context, folderId))?.failedCount ?? 0;
-  for (let remainingCount = failedCount; remainingCount > 0; remainingCount -= MAX_BATCH_SIZE) {
-    await runIfShared(context, folderId, (transaction, membership) =>
-      requeueFailedItems(transaction, membership, Math.min(remainingCount, MAX_BATCH_SIZE)),
-    );
-  }
 }

@@ -1,8 +1,6 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -13,7 +11,7 @@ import type { Folder } from '@/types/folder';
 import type { SyncStatus } from '@/types/sync';
 
 import { formatSyncStatus, SYNC_STATE_STYLES } from '../syncStatusDisplay';
-import { useRetrySync } from '../useRetrySync';
+import { FailedChangeActions } from './FailedChangeActions';
 import { TransferProgress } from './TransferProgress';
 
 function explainStatus({ state, failedCount }: SyncStatus): string {
@@ -32,7 +30,6 @@ function explainStatus({ state, failedCount }: SyncStatus): string {
 export function SyncStatusCard({ folder }: { folder: Folder }): ReactElement | null {
   const now = useNow();
   const status = useSyncStatus(folder);
-  const retrySync = useRetrySync(folder.id);
   if (status === null) return null;
 
   const { state, progress, lastSyncAt } = status;
@@ -52,15 +49,7 @@ export function SyncStatusCard({ folder }: { folder: Folder }): ReactElement | n
         </View>
       </View>
       {progress && <TransferProgress progress={progress} />}
-      {state === 'failed' && (
-        <Button
-          label="Retry"
-          icon={RotateCw}
-          variant="secondary"
-          size="compact"
-          onPress={retrySync}
-        />
-      )}
+      {state === 'failed' && <FailedChangeActions folderId={folder.id} />}
     </Card>
   );
 }

@@ -75,6 +75,18 @@ it('retries a rejected rep from the sharing screen', async () => {
   expect(api.countReps()).toBe(1);
 });
 
+it('returns to synced when the user keeps a rejected rep on this phone only', async () => {
+  const { api, owner } = await createSharedFolder();
+  await owner.logOutcomes(['hit']);
+  api.failRequests(REJECTION, REP_UPLOADS);
+  await renderSharing(owner, api);
+
+  await pressButton('Don’t send');
+  await pressButton('Keep here only');
+
+  expect(screen.getByText('This phone is up to date.')).toBeOnTheScreen();
+});
+
 describe('an interrupted first transfer of 1,000 reps', () => {
   async function shareLargeFolder() {
     const api = new FakeApi();
