@@ -26,7 +26,12 @@ export function JoinScreen({ initialCode }: { initialCode: string }): ReactEleme
   const { displayName } = useSettings();
   const showToast = useToast();
   const syncContext = useSyncContext();
-  const joinMutation = useSyncMutation(joinFolder);
+  const joinMutation = useSyncMutation(async (context, input: JoinInput) => {
+    const result = await joinFolder(context, input);
+    // A slow join changes the active folder even after this screen closes, so it always says so.
+    if (result.status === 'joined') showToast(`You joined “${result.folder.name}”`);
+    return result;
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: initialCode },
@@ -40,9 +45,7 @@ export function JoinScreen({ initialCode }: { initialCode: string }): ReactEleme
     Keyboard.dismiss();
     joinMutation.mutate(input, {
       onSuccess: (result) => {
-        if (result.status !== 'joined') return;
-        showToast(`You joined “${result.folder.name}”`);
-        router.dismissTo('/');
+        if (result.status === 'joined') router.dismissTo('/');
       },
     });
   }

@@ -44,6 +44,20 @@ describe('joining', () => {
     expect(screen.getByRole('button', { name: 'Add group' })).toBeOnTheScreen();
   });
 
+  it('reports a join that completes after the screen closes', async () => {
+    const { server } = await renderJoin();
+    jest.spyOn(server, 'handleRequest').mockImplementationOnce(async (request) => {
+      await new Promise((resolve) => setTimeout(resolve, 2000));
+      return server.handleRequest(request);
+    });
+    await submitCode('GYM001');
+    await pressButton('Close');
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('You joined “My Practice”')).toBeOnTheScreen();
+  });
+
   it('takes the code from a pasted invitation', async () => {
     await renderJoin();
 
