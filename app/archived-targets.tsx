@@ -6,7 +6,7 @@ import { TargetsLoader } from '@/components/log/editor/TargetsLoader';
 
 const TITLE = 'Archived';
 
-export default function ArchivedTargetsScreen(): ReactElement {
+export default function ArchivedTargetsRoute(): ReactElement {
   return (
     <TargetsLoader title={TITLE}>
       {(targets) => (

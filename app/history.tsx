@@ -5,7 +5,7 @@ import { closeScreen } from '@/components/layout/closeScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TitleBar } from '@/components/layout/TitleBar';
 
-export default function HistoryScreen(): ReactElement {
+export default function HistoryRoute(): ReactElement {
   return (
     <ScreenFrame>
       <TitleBar title="History" onBack={closeScreen} />

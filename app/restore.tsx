@@ -7,7 +7,7 @@ import { ModalFrame } from '@/components/layout/ModalFrame';
 import { useToast } from '@/components/ui/toast';
 import { useRestore } from '@/lib/hooks/backup/useRestore';
 
-export default function RestoreScreen(): ReactElement {
+export default function RestoreRoute(): ReactElement {
   const flow = useRestore();
   const showToast = useToast();
   // A restore that failed after the screen had closed would leave partial data unreported.

@@ -1,8 +1,8 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
-import { FilterChips } from '@/components/dashboard/FilterChips';
+import { openStatCard } from '@/components/cards/stats/openStatCard';
 import { closeScreen } from '@/components/layout/closeScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -12,6 +12,7 @@ import { SeasonSkeleton } from '@/components/season/SeasonSkeleton';
 import { TargetNoteCard } from '@/components/season/TargetNoteCard';
 import { Badge } from '@/components/ui/badge';
 import { ErrorState } from '@/components/ui/error-state';
+import { FilterChips } from '@/components/ui/filter-chips';
 import { IconButton } from '@/components/ui/icon-button';
 import { useSeason } from '@/lib/hooks/stats/useStats';
 import { useActiveFolder, useSettings } from '@/lib/hooks/useSettings';
@@ -19,12 +20,12 @@ import { getErrorMessage } from '@/lib/services/errors';
 import type { Season } from '@/lib/services/stats/getSeason';
 import { formatSeasonName } from '@/lib/stats/seasonLabels';
 
-function openStatCard({ target, startYear }: Season): void {
-  const subject = target ? { kind: 'target', targetId: target.id } : { kind: 'season' };
-  router.push({ pathname: '/stat-card', params: { ...subject, seasonStartYear: startYear } });
+function openSeasonCard({ target, startYear: seasonStartYear }: Season): void {
+  if (target) openStatCard({ kind: 'target', targetId: target.id, seasonStartYear });
+  else openStatCard({ kind: 'season', seasonStartYear });
 }
 
-export default function SeasonScreen(): ReactElement {
+export default function SeasonRoute(): ReactElement {
   const { targetId } = useLocalSearchParams<{ targetId?: string }>();
   const folder = useActiveFolder();
   const { seasonStartMonth } = useSettings();
@@ -48,7 +49,7 @@ export default function SeasonScreen(): ReactElement {
                 icon={Share}
                 label="Share as a card"
                 className="-mr-2.5"
-                onPress={() => openStatCard(season)}
+                onPress={() => openSeasonCard(season)}
               />
             )}
           </>

@@ -6,7 +6,7 @@ import { CardNotFound } from '@/components/cards/viewer/CardNotFound';
 import { ModalFrame } from '@/components/layout/ModalFrame';
 import { statCardParamsSchema } from '@/lib/cards/statCardParams';
 
-export default function StatCardScreen(): ReactElement {
+export default function StatCardRoute(): ReactElement {
   const { data: params } = statCardParamsSchema.safeParse(useLocalSearchParams());
   return (
     <ModalFrame title="Stat card" scrollable={false}>

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { useActiveMode } from '@/lib/hooks/useSettings';
 import { type Target, TARGET_KIND_BY_MODE, targetSchema } from '@/types/target';
 
-export default function TargetEditorScreen(): ReactElement {
+export default function TargetEditorRoute(): ReactElement {
   const params = useLocalSearchParams<{ targetId?: string; kind?: string }>();
   const defaultKind = TARGET_KIND_BY_MODE[useActiveMode()];
   const kind = targetSchema.shape.kind.catch(defaultKind).parse(params.kind);

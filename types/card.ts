@@ -13,7 +13,7 @@ export const CARD_METRICS = [
   'majorFalls',
   'buildingFalls',
 ] as const;
-export type CardMetric = (typeof CARD_METRICS)[number];
+type CardMetric = (typeof CARD_METRICS)[number];
 
 /** The value of each metric over this phone's own reps. `hitStreak` is the current streak. */
 export type CardCounters = Record<CardMetric, number>;

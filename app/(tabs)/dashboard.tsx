@@ -4,12 +4,12 @@ import { type ReactElement, useState } from 'react';
 
 import { DashboardCards } from '@/components/dashboard/DashboardCards';
 import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
-import { FilterChips } from '@/components/dashboard/FilterChips';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
+import { FilterChips } from '@/components/ui/filter-chips';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDashboard } from '@/lib/hooks/stats/useStats';
 import { useActiveFolder, useActiveMode } from '@/lib/hooks/useSettings';
@@ -22,7 +22,7 @@ const RANGE_OPTIONS: { value: RangeName; label: string }[] = [
   { value: 'allTime', label: 'All-time' },
 ];
 
-export default function DashboardScreen(): ReactElement {
+export default function DashboardRoute(): ReactElement {
   const folder = useActiveFolder();
   const mode = useActiveMode();
   const [rangeName, setRangeName] = useState<RangeName>('today');

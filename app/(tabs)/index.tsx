@@ -10,7 +10,7 @@ import { useLogSnapshot } from '@/lib/hooks/log/useLogSnapshot';
 import { useActiveFolder } from '@/lib/hooks/useSettings';
 import { getErrorMessage } from '@/lib/services/errors';
 
-export default function LogScreen(): ReactElement {
+export default function LogRoute(): ReactElement {
   const folderId = useActiveFolder().id;
   const { data: snapshot, error, refetch } = useLogSnapshot(folderId);
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MilestoneCardDetail } from '@/components/cards/collection/MilestoneCardDetail';
 import { ModalFrame } from '@/components/layout/ModalFrame';
 
-export default function CardScreen(): ReactElement {
+export default function CardRoute(): ReactElement {
   const { cardId } = useLocalSearchParams<{ cardId: string }>();
   return (
     <ModalFrame title="Milestone card" scrollable={false}>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { openStatCard } from '@/components/history/session/openStatCard';
+import { openStatCard } from '@/components/cards/stats/openStatCard';
 import { SessionContent } from '@/components/history/session/SessionContent';
 import { closeScreen } from '@/components/layout/closeScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -12,7 +12,7 @@ import { useSessionDetails } from '@/lib/hooks/history/useSessionDetails';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatDay } from '@/lib/text/format';
 
-export default function SessionScreen(): ReactElement {
+export default function SessionRoute(): ReactElement {
   const { sessionId, recap } = useLocalSearchParams<{ sessionId: string; recap?: string }>();
   const state = useSessionDetails(sessionId);
   const now = useNow();
@@ -30,7 +30,7 @@ export default function SessionScreen(): ReactElement {
             <IconButton
               icon={Share}
               label="Share as a card"
-              onPress={() => openStatCard(session.id)}
+              onPress={() => openStatCard({ kind: 'session', sessionId: session.id })}
             />
           )
         }

@@ -2,7 +2,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FigureTile } from '@/components/season/FigureTile';
+import { FigureTile } from '@/components/ui/figure-tile';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import type { BackupSummary } from '@/lib/backup/summarizeBackup';

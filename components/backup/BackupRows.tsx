@@ -4,13 +4,12 @@ import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
 import type { ReactElement } from 'react';
 
 import { FileTaskRow } from '@/components/export/FileTaskRow';
+import { useShowError } from '@/components/layout/useShowError';
 import { ListRow } from '@/components/ui/list';
-import { useToast } from '@/components/ui/toast';
 import { createBackup } from '@/lib/backup/createBackup';
 import { useFileTask } from '@/lib/hooks/export/useFileTask';
 import { useNow } from '@/lib/hooks/useNow';
 import { useSettings } from '@/lib/hooks/useSettings';
-import { getErrorMessage } from '@/lib/services/errors';
 import { formatDay, formatTimeOfDay } from '@/lib/text/format';
 
 function describeLastBackup(lastBackupAt: string | null, now: Date): string {
@@ -21,9 +20,9 @@ function describeLastBackup(lastBackupAt: string | null, now: Date): string {
 export function BackupRows(): ReactElement {
   const { lastBackupAt } = useSettings();
   const now = useNow();
-  const showToast = useToast();
+  const showError = useShowError();
   const task = useFileTask(createBackup, {
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
   return (
     <>

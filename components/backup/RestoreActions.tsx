@@ -21,7 +21,7 @@ export function RestoreActions({
           <Button
             label={state.error ? 'Try again' : 'Restore'}
             disabled={isPickerOpen}
-            onPress={state.restore}
+            onPress={state.startRestore}
           />
           <Button label="Choose another file" variant="link" size="compact" {...pickerProps} />
         </>

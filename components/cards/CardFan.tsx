@@ -19,7 +19,7 @@ const FAN_CARDS = [
 );
 
 /** A decorative fan of three cards, about 2.5 times as wide and 1.6 times as high as `cardWidth`. */
-export function CardFan({ cardWidth = 132 }: { cardWidth?: number }): ReactElement {
+export function CardFan({ cardWidth }: { cardWidth: number }): ReactElement {
   return (
     <View aria-hidden className="items-center self-stretch" style={{ height: cardWidth * 1.56 }}>
       {FAN_CARDS.map(({ content, side }) => (

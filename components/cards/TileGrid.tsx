@@ -6,8 +6,8 @@ import { CARD_ASPECT_RATIO } from '@/components/cards/face/dimensions';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { type CardContent, describeCard } from '@/lib/cards/cardContent';
+import { SCREEN_PADDING } from '@/lib/theme/dimensions';
 
-const SCREEN_PADDING = 16;
 const TILE_GAP = 8;
 const SKELETON_TILE_COUNT = 9;
 /** Above this font scale, a tile's text no longer fits a third of the screen. */

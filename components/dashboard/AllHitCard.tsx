@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { type AllHitEstimate, formatProbability } from '@/lib/stats/allHitEstimate';
+import type { AllHitEstimate } from '@/lib/stats/allHitEstimate';
+import { formatProbability } from '@/lib/text/format';
 
 export function AllHitCard({ estimate }: { estimate: AllHitEstimate }): ReactElement {
   const { allHitProbability, groupCount } = estimate;

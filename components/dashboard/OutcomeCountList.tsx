@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { OutcomeIcon } from '@/components/ui/outcome-icon';
 import { Text } from '@/components/ui/text';
-import { useEffectiveCardWidth } from '@/lib/hooks/stats/useEffectiveCardWidth';
+import { useEffectiveCardWidth } from '@/lib/hooks/layout/useEffectiveCardWidth';
 import { formatNumber } from '@/lib/text/format';
 import { OUTCOMES, type OutcomeCounts } from '@/types/outcome';
 import type { OutcomeLabels } from '@/types/profile';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { HitRate } from '@/components/ui/hit-rate';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
 import { Text } from '@/components/ui/text';
-import { useEffectiveCardWidth } from '@/lib/hooks/stats/useEffectiveCardWidth';
+import { useEffectiveCardWidth } from '@/lib/hooks/layout/useEffectiveCardWidth';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { countReps, getHitRate } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatOutcomeCount } from '@/lib/text/format';

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { HitRate } from '@/components/ui/hit-rate';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
 import { Text } from '@/components/ui/text';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/lib/hooks/layout/useIsNarrowLayout';
 import type { RankingRow } from '@/lib/stats/ranking';
 import type { Delta } from '@/lib/stats/trend';
 import { formatCount, formatHitRate } from '@/lib/text/format';

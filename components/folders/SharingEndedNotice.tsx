@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useShowError } from '@/components/layout/useShowError';
 import { Notice } from '@/components/ui/notice';
-import { useShowError } from '@/components/log/useShowError';
 import { useHasSharingEnded } from '@/lib/hooks/folders/useHasSharingEnded';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { dismissSharingEndedNotice } from '@/lib/sync/sharing';

@@ -1,4 +1,4 @@
-import { useShowError } from '@/components/log/useShowError';
+import { useShowError } from '@/components/layout/useShowError';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { retryFailedItems } from '@/lib/sync/failedItems';
 

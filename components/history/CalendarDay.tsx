@@ -47,12 +47,12 @@ export function CalendarDay({
     );
   }
 
-  const hitRate = formatHitRate(getHitRate(sumCounts(sessions.map(({ counts }) => counts))));
-  const sessionCount = formatCount(sessions.length, 'session');
+  const hitRateText = formatHitRate(getHitRate(sumCounts(sessions.map(({ counts }) => counts))));
+  const sessionCountText = formatCount(sessions.length, 'session');
   return (
     <Pressable
       role="button"
-      aria-label={`${format(day, 'd MMMM, EEEE')}, ${sessionCount}, ${hitRate} hit rate`}
+      aria-label={`${format(day, 'd MMMM, EEEE')}, ${sessionCountText}, ${hitRateText} hit rate`}
       aria-selected={isSelected}
       className="flex-1 active:opacity-70"
       onPress={onPress}
@@ -76,7 +76,7 @@ export function CalendarDay({
           )}
           maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
         >
-          {hitRate}
+          {hitRateText}
         </Text>
       </View>
     </Pressable>

@@ -12,7 +12,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { selectSessionsInMonth, selectSessionsOnDay } from '@/lib/history/calendar';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/lib/hooks/layout/useIsNarrowLayout';
 import { useNow } from '@/lib/hooks/useNow';
 import { countReps, getHitRate, sumCounts } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatHitRate } from '@/lib/text/format';

@@ -9,7 +9,7 @@ import { HitRate } from '@/components/ui/hit-rate';
 import { Icon } from '@/components/ui/icon';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
 import { Text } from '@/components/ui/text';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/lib/hooks/layout/useIsNarrowLayout';
 import { isSessionOpen } from '@/lib/sessions/mergeSessions';
 import { countReps, getHitRate } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatDay, formatElapsedTime, formatTimeOfDay } from '@/lib/text/format';

@@ -12,25 +12,21 @@ import { ScrollBody } from './ScrollBody';
 import { TitleBar } from './TitleBar';
 
 interface ModalFrameProps {
-  title?: string;
-  trailing?: ReactNode;
+  title: string;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
   /** False gives `children` an unpadded area that does not scroll. */
   scrollable?: boolean;
   /** Asks before the modal closes. It must be false by the time a save closes the modal. */
   hasUnsavedChanges?: boolean;
-  onClose?: () => void;
   children: ReactNode;
 }
 
 export function ModalFrame({
   title,
-  trailing,
   footer,
   scrollable = true,
   hasUnsavedChanges = false,
-  onClose = closeScreen,
   children,
 }: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,7 +37,7 @@ export function ModalFrame({
       <PortalScope>
         <KeyboardSafeView>
           <View className="flex-1" style={{ paddingTop: topInset }}>
-            <TitleBar title={title} trailing={trailing} onClose={onClose} />
+            <TitleBar title={title} onClose={closeScreen} />
             {scrollable ? (
               <ScrollBody>{children}</ScrollBody>
             ) : (

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
 interface TitleBarProps {
-  title?: string;
+  title: string;
   trailing?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
@@ -25,11 +25,9 @@ export function TitleBar({ title, trailing, onBack, onClose }: TitleBarProps): R
         />
       )}
       <View className="flex-1">
-        {title !== undefined && (
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-        )}
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
       </View>
       {trailing}
       {onClose && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useShowError } from '@/components/layout/useShowError';
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { HitRate } from '@/components/ui/hit-rate';
 import { OutcomeBar } from '@/components/ui/outcome-bar';
@@ -11,7 +12,6 @@ import { countReps, getHitRate } from '@/lib/stats/outcomeCounts';
 import { formatCount, formatElapsedTime } from '@/lib/text/format';
 
 import { useLogLayout } from './useLogLayout';
-import { useShowError } from './useShowError';
 
 const MIN_FULL_LABEL_TEXT_WIDTH = 350;
 

@@ -2,12 +2,11 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactElement } from 'react';
 
+import { useShowError } from '@/components/layout/useShowError';
 import { IconButton } from '@/components/ui/icon-button';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { updateProfile } from '@/lib/services/profile';
-
-import { useShowError } from './useShowError';
 
 export function FloorViewSwitch(): ReactElement {
   const { isFloorViewEnabled } = useSettings();

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { CardReveal } from '@/components/cards/CardReveal';
+import { useShowError } from '@/components/layout/useShowError';
 import { useKeepScreenAwake } from '@/lib/hooks/log/useKeepScreenAwake';
 import { useLogState } from '@/lib/hooks/log/useLogState';
 import { useTapActions } from '@/lib/hooks/log/useTapActions';
@@ -19,7 +20,6 @@ import { SkillTagBar } from './targets/SkillTagBar';
 import { SkillTagSheet } from './targets/SkillTagSheet';
 import { TargetGrid } from './targets/TargetGrid';
 import { TargetMenu } from './targets/TargetMenu';
-import { useShowError } from './useShowError';
 
 export function LogContent({ snapshot }: { snapshot: LogSnapshot }): ReactElement {
   const state = useLogState(snapshot);

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const COMPACT_WINDOW_HEIGHT = 700;
+import { COMPACT_WINDOW_HEIGHT } from '@/lib/theme/dimensions';
 
 interface LogLayout {
   isCompact: boolean;

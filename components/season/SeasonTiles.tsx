@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FigureTile } from '@/components/ui/figure-tile';
 import type { Season } from '@/lib/services/stats/getSeason';
 import { countReps } from '@/lib/stats/outcomeCounts';
 import { formatHitRate, formatNumber } from '@/lib/text/format';
-
-import { FigureTile } from './FigureTile';
 
 export function SeasonTiles({ season }: { season: Season }): ReactElement {
   const { counts, bestSession, bestStreak } = season;

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, CardHeading } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useEffectiveCardWidth } from '@/lib/hooks/stats/useEffectiveCardWidth';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useEffectiveCardWidth } from '@/lib/hooks/layout/useEffectiveCardWidth';
+import { useIsNarrowLayout } from '@/lib/hooks/layout/useIsNarrowLayout';
 import type { SkillTable } from '@/lib/stats/skillTable';
 
 import { HeatmapCell, HeatmapLegend } from './HeatmapCell';

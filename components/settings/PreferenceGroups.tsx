@@ -11,13 +11,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useShowError } from '@/components/layout/useShowError';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
-import { useToast } from '@/components/ui/toast';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useActiveFolder, useSettings } from '@/lib/hooks/useSettings';
-import { getErrorMessage } from '@/lib/services/errors';
 import { updateProfile, type ProfileChanges } from '@/lib/services/profile';
 import { OUTCOMES } from '@/types/outcome';
 
@@ -38,11 +37,11 @@ function formatMonth(monthIndex: number): string {
 export function PreferenceGroups(): ReactElement {
   const settings = useSettings();
   const folder = useActiveFolder();
-  const showToast = useToast();
+  const showError = useShowError();
   const { mutate } = useServiceMutation(updateProfile);
 
   function saveChanges(changes: ProfileChanges): void {
-    mutate(changes, { onError: (error) => showToast(getErrorMessage(error), 'error') });
+    mutate(changes, { onError: showError });
   }
 
   return (

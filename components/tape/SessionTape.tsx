@@ -45,12 +45,12 @@ function TapeContent({ folderId, session }: SessionTapeProps): ReactElement {
 
 export function SessionTape({ folderId, session }: SessionTapeProps): ReactElement {
   const day = formatDay(session.startedAt, useNow());
-  const repCount = formatCount(countReps(session.counts), 'rep');
+  const repCountText = formatCount(countReps(session.counts), 'rep');
   return (
     <Card className="gap-3">
       <CardHeading
         title="Session tape"
-        trailing={<Text variant="caption">{`${day} · ${repCount}`}</Text>}
+        trailing={<Text variant="caption">{`${day} · ${repCountText}`}</Text>}
       />
       <TapeContent key={session.id} folderId={folderId} session={session} />
     </Card>

@@ -11,21 +11,11 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
   return <View className={mergeClasses(CARD_CLASSES, className)} {...props} />;
 }
 
-interface PressableCardProps extends PressableProps {
-  selected?: boolean;
-}
-
-export function PressableCard({ selected, className, ...props }: PressableCardProps): ReactElement {
+export function PressableCard({ className, ...props }: PressableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-selected={selected}
-      className={mergeClasses(
-        CARD_CLASSES,
-        'active:opacity-70',
-        selected && 'border-accent bg-selected',
-        className,
-      )}
+      className={mergeClasses(CARD_CLASSES, 'active:opacity-70', className)}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from './empty-state';
 
@@ -8,8 +8,6 @@ interface ErrorStateProps {
   title: string;
   message?: string;
   onRetry: () => void;
-  className?: string;
-  children?: ReactNode;
 }
 
 export function ErrorState({

@@ -12,7 +12,7 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
   const focusedFieldRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
 
-  function revealFocusedField(): void {
+  function scrollToFocusedField(): void {
     const nativeScrollView = scrollViewRef.current?.getNativeScrollRef();
     if (!nativeScrollView) return;
     focusedFieldRef.current?.measureLayout(nativeScrollView, (_left, top, _width, height) => {
@@ -28,9 +28,9 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => {
           viewportHeightRef.current = event.nativeEvent.layout.height;
-          revealFocusedField();
+          scrollToFocusedField();
         }}
-        onContentSizeChange={revealFocusedField}
+        onContentSizeChange={scrollToFocusedField}
         {...props}
       />
     </FocusedFieldContext>

@@ -11,7 +11,7 @@ import { Icon } from './icon';
 const getIconButtonClasses = cva(
   'h-11 w-11 items-center justify-center rounded-xl active:opacity-60',
   {
-    variants: { variant: { plain: '', filled: 'bg-muted' } },
+    variants: { variant: { filled: 'bg-muted' } },
   },
 );
 

@@ -25,21 +25,12 @@ interface NoticeProps {
   title?: string;
   message: string;
   action?: { label: string; onPress: () => void };
-  className?: string;
 }
 
-export function Notice({
-  tone = 'info',
-  title,
-  message,
-  action,
-  className,
-}: NoticeProps): ReactElement {
+export function Notice({ tone = 'info', title, message, action }: NoticeProps): ReactElement {
   const { icon, color, classes } = TONES[tone];
   return (
-    <View
-      className={mergeClasses('flex-row gap-2.5 rounded-[14px] border p-3', classes, className)}
-    >
+    <View className={mergeClasses('flex-row gap-2.5 rounded-[14px] border p-3', classes)}>
       <Icon as={icon} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <View

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { CardFan } from '@/components/cards/CardFan';
 import { Text } from '@/components/ui/text';
+import { COMPACT_WINDOW_HEIGHT } from '@/lib/theme/dimensions';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 /** The height that the safe areas, the wordmark and the form take. */
 const RESERVED_HEIGHT = 450;
 

@@ -7,7 +7,7 @@ import type { HistoryRecords } from '@/lib/storage/historyWriter';
 import type { Outcome } from '@/types/outcome';
 import type { Rep } from '@/types/rep';
 
-export interface HistoryOptions {
+interface HistoryOptions {
   seed: string;
   now: Date;
   /** Logged in turn, strongest first. */

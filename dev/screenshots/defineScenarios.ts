@@ -44,3 +44,7 @@ export function defineScenarios(scenarios: Scenario[]): void {
 export async function enableFault(page: Page, fault: Fault): Promise<void> {
   await page.evaluate((name) => void window.previewFaults.add(name), fault);
 }
+
+export function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}

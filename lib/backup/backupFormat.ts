@@ -26,7 +26,7 @@ export const MAX_BACKUP_REP_COUNT = 300_000;
 export const MAX_ROWS_PER_RECORD = 1000;
 
 /** The sync server's limit, which a shared folder can reach. */
-const MAX_TARGETS_PER_FOLDER = 2000;
+const MAX_BACKUP_TARGETS_PER_FOLDER = 2000;
 const MAX_CARD_COUNT = 1000;
 const MAX_CARD_ID_LENGTH = 100;
 
@@ -66,7 +66,7 @@ const folderRecordSchema = z.object({
   id: idSchema,
   name: folderNameSchema,
   createdAt: timestampSchema,
-  targets: z.array(backupTargetSchema).max(MAX_TARGETS_PER_FOLDER),
+  targets: z.array(backupTargetSchema).max(MAX_BACKUP_TARGETS_PER_FOLDER),
 });
 
 const sessionRecordSchema = sessionSchema

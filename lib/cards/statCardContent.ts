@@ -16,7 +16,7 @@ const FINISH_TIERS: { minimumHitRate: number; finish: Rarity }[] = [
   { minimumHitRate: 50, finish: 'uncommon' },
 ];
 
-export interface StatCardWording {
+export interface StatCardTextOptions {
   folderName: string;
   labels: OutcomeLabels;
 }
@@ -53,7 +53,7 @@ function describeCounts(
 
 export function createSessionContent(
   { counts, startedAt, lastRepAt }: MergedSession,
-  { folderName, labels }: StatCardWording,
+  { folderName, labels }: StatCardTextOptions,
 ): CardContent {
   return {
     ...describeCounts(counts, labels),
@@ -69,7 +69,7 @@ export function createSessionContent(
 /** The card of a season, or of one skill or group in it. Null when it has no reps. */
 export function createSeasonContent(
   { name, counts, sessionCount, bestStreak, target }: SeasonFigures,
-  { folderName, labels }: StatCardWording,
+  { folderName, labels }: StatCardTextOptions,
 ): CardContent | null {
   const repCount = countReps(counts);
   if (repCount === 0) return null;

@@ -58,8 +58,8 @@ export function getCurrentRound(
 
     const floorReps = batch.reps.filter((rep) => floorGroups.some(({ id }) => id === rep.targetId));
     for (const rep of floorReps) outcomeByGroupId.set(rep.targetId, rep.outcome);
-    const isLargeButtonBatch = batch.reps.length > 1 && floorReps.length > 0;
-    if (isLargeButtonBatch || isRoundComplete(floorGroups)) startNextRound();
+    const isRoundButtonBatch = batch.reps.length > 1 && floorReps.length > 0;
+    if (isRoundButtonBatch || isRoundComplete(floorGroups)) startNextRound();
   }
 
   const excludedGroupIds = getExcludedGroupIds(exclusions);

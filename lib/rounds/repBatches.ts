@@ -1,7 +1,7 @@
 import type { Rep } from '@/types/rep';
 
 /** The reps of one tap. Only the floor view's large button logs more than one. */
-export interface RepBatch {
+interface RepBatch {
   startedAt: string;
   reps: Rep[];
 }

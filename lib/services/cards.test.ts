@@ -1,11 +1,11 @@
 import { buildRep, repeatOutcomes } from '@/test/support/builders';
 import { createTestServices } from '@/test/support/createTestServices';
+import { storeRecords } from '@/test/support/storeRecords';
 
 import { getCardProgress } from './cards';
 import { deleteReps } from './deleteReps';
 import { createFolder } from './folders';
 import { logReps } from './logReps';
-import { mergeRecords } from './mergeRecords';
 
 async function setUpFolder() {
   const testServices = await createTestServices();
@@ -53,9 +53,7 @@ test('a card records the figures at the rep that earned it', async () => {
 
 test('reps from other phones count toward no card', async () => {
   const { services, folderId } = await setUpFolder();
-  await services.database.runTransaction((transaction) =>
-    mergeRecords(transaction, folderId, { reps: [buildRep({ isOwnRep: false })] }),
-  );
+  await storeRecords(services, folderId, { reps: [buildRep({ isOwnRep: false })] });
   const { counters } = await getCardProgress(services);
   expect(counters).toMatchObject({ totalReps: 0, sessions: 0, hitStreak: 0 });
 });

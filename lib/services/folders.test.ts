@@ -1,7 +1,7 @@
 import { createTestServices } from '@/test/support/createTestServices';
 
 import { createFolder, deleteFolder, listFolders, renameFolder } from './folders';
-import { deleteAllData, getProfileState } from './profile';
+import { getProfileState } from './profile';
 
 test('deleting a folder leaves nothing of it in storage', async () => {
   const { services, storage, folderId, addTarget, logOutcomes } = await createTestServices();
@@ -23,11 +23,4 @@ test('deleting the active folder activates another', async () => {
   const { services, folderId } = await createTestServices();
   await deleteFolder(services, (await createFolder(services, 'Camp')).id);
   expect((await getProfileState(services))?.activeFolder.id).toBe(folderId);
-});
-
-test('deleting all data leaves only the schema version', async () => {
-  const { services, storage, addTarget, logOutcomes } = await createTestServices();
-  await logOutcomes(await addTarget('Lib'), ['hit']);
-  await deleteAllData(services);
-  expect([...storage.values.keys()]).toEqual(['schemaVersion']);
 });

@@ -17,9 +17,9 @@ import type { ServiceContext } from './context';
 /** Longer than the 1 ms between the reps of one tap, by which rounds recognize such a batch. */
 const MIN_TAP_INTERVAL_MS = 2;
 
-export type RepEntry = Pick<Rep, 'targetId' | 'outcome'> & Partial<Pick<Rep, 'skillId'>>;
+type RepEntry = Pick<Rep, 'targetId' | 'outcome'> & Partial<Pick<Rep, 'skillId'>>;
 
-export interface LogRepsInput {
+interface LogRepsInput {
   folderId: string;
   /** The reps of one tap. They get timestamps 1 ms apart, in this order. */
   entries: RepEntry[];

@@ -1,12 +1,10 @@
 import { UnreadableValueError } from '@/lib/storage/errors';
 import { readFolder } from '@/lib/storage/folderRepository';
-import { defineFolderKey } from '@/lib/storage/keys';
+import { getLogSelectionKey } from '@/lib/storage/keys';
 import type { Transaction } from '@/lib/storage/Transaction';
-import { type LogSelection, logSelectionSchema } from '@/types/logSelection';
+import type { LogSelection } from '@/types/logSelection';
 
 import type { ServiceContext } from './context';
-
-const getSelectionKey = defineFolderKey('logSelection', logSelectionSchema);
 
 const EMPTY_SELECTION: LogSelection = {
   activeSkillId: null,
@@ -21,7 +19,7 @@ export async function readLogSelection(
   folderId: string,
 ): Promise<LogSelection> {
   try {
-    return (await transaction.get(getSelectionKey(folderId))) ?? EMPTY_SELECTION;
+    return (await transaction.get(getLogSelectionKey(folderId))) ?? EMPTY_SELECTION;
   } catch (error) {
     if (error instanceof UnreadableValueError) return EMPTY_SELECTION;
     throw error;
@@ -35,7 +33,7 @@ export function updateLogSelection(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const folder = await readFolder(transaction, folderId);
-    const key = getSelectionKey(folder.id);
+    const key = getLogSelectionKey(folder.id);
     transaction.set(key, { ...EMPTY_SELECTION, ...(await transaction.get(key)), ...changes });
   });
 }

@@ -40,8 +40,7 @@ export async function applyLocalRecords(
   transaction: Transaction,
   folder: Folder,
   records: Partial<FolderRecords>,
-): Promise<FolderRecords> {
+): Promise<void> {
   const changed = await mergeRecords(transaction, folder.id, records);
   await enqueueChanges(transaction, folder, toChanges(changed));
-  return changed;
 }

@@ -40,12 +40,12 @@ export function listSessionReps(
   return database.runTransaction((transaction) => readSessionReps(transaction, folderId, session));
 }
 
-/** Ends every part of the open session and returns its id, or null when none is open. */
-export function endSession(context: ServiceContext, folderId: string): Promise<string | null> {
+/** Ends every part of the open session, if there is one. */
+export function endSession(context: ServiceContext, folderId: string): Promise<void> {
   const now = context.getNow();
   return context.database.runTransaction(async (transaction) => {
     const session = await readCurrentSession(transaction, folderId, now);
-    if (!session || !isSessionOpen(session, now)) return null;
+    if (!session || !isSessionOpen(session, now)) return;
 
     // Another phone's clock may run ahead. The end must not precede the last rep, and it must
     // follow the start of every part, or that part would split off as a separate practice.
@@ -56,6 +56,5 @@ export function endSession(context: ServiceContext, folderId: string): Promise<s
 
     const sessions = parts.map(({ id, startedAt }) => ({ id, startedAt, endedAt }));
     await applyLocalRecords(transaction, await readFolder(transaction, folderId), { sessions });
-    return session.id;
   });
 }

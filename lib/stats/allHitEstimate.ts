@@ -17,9 +17,3 @@ export function estimateAllHit({ rankedRows }: Ranking): AllHitEstimate | null {
     groupCount: rows.length,
   };
 }
-
-/** "24%". A small chance gives "<1%", because "0%" would say that it cannot happen. */
-export function formatProbability(probability: number): string {
-  const percentage = Math.round(probability * 100);
-  return percentage === 0 && probability > 0 ? '<1%' : `${percentage}%`;
-}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { earnedCardSchema } from '@/types/card';
 import { folderSchema, folderSummarySchema } from '@/types/folder';
+import { logSelectionSchema } from '@/types/logSelection';
 import { profileSchema } from '@/types/profile';
 import { repSchema } from '@/types/rep';
 import { sessionStreaksSchema, storedSessionSchema } from '@/types/session';
@@ -41,6 +42,7 @@ export const hitStreakKey = { name: `${DATA_PREFIX}hitStreak`, schema: z.int() }
 
 export const getSummaryKey = defineFolderKey('summary', folderSummarySchema);
 export const getTargetsKey = defineFolderKey('targets', z.array(targetSchema));
+export const getLogSelectionKey = defineFolderKey('logSelection', logSelectionSchema);
 export const getSessionCountKey = defineFolderKey('sessionCount', z.int());
 /** Segment: `pageIndex`. */
 export const getSessionIdsKey = defineFolderKey('sessionIds', z.array(z.string()));

@@ -8,6 +8,7 @@ import { mergeSessions } from '@/lib/sessions/mergeSessions';
 import type { FolderSummary } from '@/types/folder';
 import type { MergedSession, StoredSession } from '@/types/session';
 
+import { UnreadableValueError } from './errors';
 import { getSessionKey, getSummaryKey } from './keys';
 import { appendSessionId, readSessionIds } from './sessionIndex';
 import type { Transaction } from './Transaction';
@@ -70,7 +71,7 @@ export async function readLatestSession(
 }
 
 /**
- * The newest practice that has begun by `now`, open or closed. A session dated in the future by a
+ * The newest practice that has started by `now`, open or closed. A session dated in the future by a
  * wrong clock is skipped, since it would otherwise stay open and collect every later rep.
  */
 export async function readCurrentSession(
@@ -78,10 +79,11 @@ export async function readCurrentSession(
   folderId: string,
   now: Date,
 ): Promise<MergedSession | null> {
-  const hasBegun = (session: MergedSession): boolean => !exceedsClockSkew(session.firstRepAt, now);
+  const hasStarted = (session: MergedSession): boolean =>
+    !exceedsClockSkew(session.firstRepAt, now);
   const latest = await readLatestSession(transaction, folderId);
-  if (!latest || hasBegun(latest)) return latest;
-  return (await readMergedSessions(transaction, folderId)).filter(hasBegun).at(-1) ?? null;
+  if (!latest || hasStarted(latest)) return latest;
+  return (await readMergedSessions(transaction, folderId)).filter(hasStarted).at(-1) ?? null;
 }
 
 /** Inserts or replaces `sessions` and brings the folder summary up to date. */

@@ -1,8 +1,8 @@
-import { mergeRecords } from '@/lib/services/mergeRecords';
 import { FakeApi } from '@/test/api/FakeApi';
 import { seedHistory } from '@/test/api/seedHistory';
 import { createTestPhone } from '@/test/api/TestPhone';
 import { buildRep } from '@/test/support/builders';
+import { storeRecords } from '@/test/support/storeRecords';
 
 import { shareFolder } from './sharing';
 import { uploadNextItems } from './upload';
@@ -79,9 +79,7 @@ it('uploads the open session before a live rep in it', async () => {
 it("uploads a placeholder's reps but not the placeholder", async () => {
   const api = new FakeApi();
   const phone = await createTestPhone(api);
-  await phone.context.database.runTransaction((transaction) =>
-    mergeRecords(transaction, phone.folderId, { reps: [buildRep()] }),
-  );
+  await storeRecords(phone.context, phone.folderId, { reps: [buildRep()] });
   await phone.shareAndSync();
   const [folder] = api.server.folders.values();
   expect(folder.reps.size).toBe(1);

@@ -40,7 +40,7 @@ export async function pollChanges(
 ): Promise<boolean> {
   const { membershipId } = membership;
   const previous = context.runtimeStore.getState().pollStates[membershipId];
-  // The first poll, and one after a failure, ask for an immediate answer to settle the badge.
+  // The first poll, and one after a failure, use `timeoutSeconds` 0 to update the badge at once.
   const timeoutSeconds = previous && !previous.isFailing ? LONG_POLL_SECONDS : 0;
   try {
     const hasChanges = await downloadNextPage(context, membership, { timeoutSeconds, signal });

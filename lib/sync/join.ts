@@ -30,7 +30,7 @@ export type JoinResult =
   | { status: 'rate_limited'; retryAfterMs: number }
   | { status: 'not_found' | 'folder_full' | 'offline' | 'server_error' };
 
-function describeFailure(error: ApiError): JoinResult {
+function toJoinResult(error: ApiError): JoinResult {
   if (isFolderNotFound(error) || error.hasErrorCode('invalid_request')) {
     return { status: 'not_found' };
   }
@@ -108,7 +108,7 @@ export async function joinFolder(
         return result;
       });
     } catch (error) {
-      if (error instanceof ApiError) return describeFailure(error);
+      if (error instanceof ApiError) return toJoinResult(error);
       throw error;
     }
   });

@@ -58,13 +58,19 @@ describe('the invitation', () => {
 });
 
 describe('unshareFolder', () => {
-  it("erases the server's copy for the owner, and both phones keep their reps", async () => {
-    const { api, owner, member } = await createSharedFolder();
+  it("erases the server's copy for the owner", async () => {
+    const { api, owner } = await createSharedFolder();
+    await unshareFolder(owner.context, owner.folderId);
+    await owner.syncAll();
+    expect(api.server.folders.size).toBe(0);
+  });
+
+  it('leaves a private copy with its reps on both phones', async () => {
+    const { owner, member } = await createSharedFolder();
     await owner.logOutcomes(['hit']);
     await syncPhones(owner, member);
     await unshareFolder(owner.context, owner.folderId);
     await expect(syncPhones(owner, member)).rejects.toThrow('status 404');
-    expect(api.server.folders.size).toBe(0);
     for (const phone of [owner, member]) {
       expect(await phone.getFolder()).toMatchObject({ sharing: null, summary: { repCount: 1 } });
     }

@@ -6,7 +6,7 @@ import { pollChanges } from './download';
 import { shareFolder, unshareFolder } from './sharing';
 import { startUploads } from './uploadScheduler';
 
-const advanceMs = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTimers = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** An owner with an open session, an empty queue and the scheduler running. */
 async function startPhone() {
@@ -15,7 +15,7 @@ async function startPhone() {
   await phone.logOutcomes(['hit']);
   await phone.shareAndSync();
   const stopUploads = startUploads(phone.context);
-  await advanceMs(0);
+  await advanceTimers(0);
   api.requests.length = 0;
   return { api, phone, stopUploads, setRuntimeState: phone.context.runtimeStore.setState };
 }
@@ -25,7 +25,7 @@ async function startPhoneInBackoff(fault = { status: 500, headers: {} }) {
   const started = await startPhone();
   started.api.failRequests(fault, { count: 1 });
   await started.phone.logOutcomes(['hit']);
-  await advanceMs(0);
+  await advanceTimers(0);
   return started;
 }
 
@@ -35,7 +35,7 @@ afterEach(() => void jest.useRealTimers());
 it('uploads a rep as soon as it is stored', async () => {
   const { api, phone } = await startPhone();
   await phone.logOutcomes(['hit']);
-  await advanceMs(0);
+  await advanceTimers(0);
   expect(api.countReps()).toBe(2);
 });
 
@@ -44,26 +44,26 @@ it('retries after 5 s, 30 s, 2 min, 10 min and then every 10 min', async () => {
   api.failRequests('timeout');
   for (const delayMs of [5_000, 30_000, 120_000, 600_000, 600_000]) {
     const requestCount = api.requests.length;
-    await advanceMs(delayMs - 1);
+    await advanceTimers(delayMs - 1);
     expect(api.requests).toHaveLength(requestCount);
-    await advanceMs(1);
+    await advanceTimers(1);
     expect(api.requests).toHaveLength(requestCount + 1);
   }
 });
 
 it('starts the backoff again at 5 s after a success', async () => {
   const { api, phone } = await startPhoneInBackoff();
-  await advanceMs(5_000);
+  await advanceTimers(5_000);
   api.failRequests('timeout', { count: 1 });
   await phone.logOutcomes(['hit']);
-  await advanceMs(5_000);
+  await advanceTimers(5_000);
   expect(api.countReps()).toBe(3);
 });
 
 it('sends nothing for a tap during the backoff', async () => {
   const { api, phone } = await startPhoneInBackoff();
   await phone.logOutcomes(['hit']);
-  await advanceMs(0);
+  await advanceTimers(0);
   expect(api.requests).toHaveLength(1);
 });
 
@@ -71,7 +71,7 @@ it('sends nothing while offline', async () => {
   const { api, phone, setRuntimeState } = await startPhone();
   setRuntimeState({ isOnline: false });
   await phone.logOutcomes(['hit']);
-  await advanceMs(600_000);
+  await advanceTimers(600_000);
   expect(api.requests).toEqual([]);
 });
 
@@ -79,7 +79,7 @@ it.each(['isOnline', 'isForeground'])('ends the backoff when %s becomes true', a
   const { api, setRuntimeState } = await startPhoneInBackoff();
   setRuntimeState({ [field]: false });
   setRuntimeState({ [field]: true });
-  await advanceMs(0);
+  await advanceTimers(0);
   expect(api.countReps()).toBe(2);
 });
 
@@ -89,7 +89,7 @@ it('ends the backoff when a failing poll succeeds', async () => {
   api.failRequests('timeout', { count: 1 });
   await expect(pollChanges(phone.context, membership)).rejects.toThrow('no response');
   await pollChanges(phone.context, membership);
-  await advanceMs(0);
+  await advanceTimers(0);
   expect(api.countReps()).toBe(2);
 });
 
@@ -102,7 +102,7 @@ it('retries at once when a request from before a reconnection fails', async () =
   setRuntimeState({ isOnline: false });
   setRuntimeState({ isOnline: true });
   releaseResponse();
-  await advanceMs(0);
+  await advanceTimers(0);
   expect(api.countReps()).toBe(2);
 });
 
@@ -113,16 +113,16 @@ it.each([
   const { api, setRuntimeState } = await startPhoneInBackoff({ status: 429, headers });
   setRuntimeState({ isOnline: false });
   setRuntimeState({ isOnline: true });
-  await advanceMs(89_999);
+  await advanceTimers(89_999);
   expect(api.countReps()).toBe(1);
-  await advanceMs(1);
+  await advanceTimers(1);
   expect(api.countReps()).toBe(2);
 });
 
 it('uploads another folder while one is in backoff', async () => {
   const { api, phone } = await startPhoneInBackoff();
   await shareFolder(phone.context, (await createFolder(phone.context, 'Junior 3')).id);
-  await advanceMs(0);
+  await advanceTimers(0);
   expect(api.server.folders.size).toBe(2);
 });
 
@@ -130,9 +130,9 @@ it('acknowledges an upload once full storage has room again', async () => {
   const { phone } = await startPhoneInBackoff();
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   phone.storage.isFull = true;
-  await advanceMs(5_000);
+  await advanceTimers(5_000);
   phone.storage.isFull = false;
-  await advanceMs(30_000);
+  await advanceTimers(30_000);
   expect(await phone.getStatus()).toMatchObject({ state: 'synced' });
 });
 
@@ -140,7 +140,7 @@ it('makes no request after sharing has stopped', async () => {
   const { api, phone } = await startPhoneInBackoff();
   await unshareFolder(phone.context, phone.folderId);
   await phone.logOutcomes(['hit']);
-  await advanceMs(600_000);
+  await advanceTimers(600_000);
   expect(api.requests.map(({ method }) => method)).toEqual(['PUT', 'DELETE']);
 });
 

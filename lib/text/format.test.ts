@@ -1,6 +1,6 @@
 import { DEFAULT_LABELS } from '@/types/profile';
 
-import { formatDay, formatElapsedTime, formatOutcomeCount } from './format';
+import { formatDay, formatElapsedTime, formatOutcomeCount, formatProbability } from './format';
 
 test('a default label is pluralized', () => {
   expect(formatOutcomeCount(1200, 'major_fall', DEFAULT_LABELS)).toBe('1,200 major falls');
@@ -25,4 +25,12 @@ test.each([
   [100, '1 h 40 min'],
 ])('%i minutes read "%s"', (minutes, expected) => {
   expect(formatElapsedTime(new Date(0), new Date(minutes * 60_000))).toBe(expected);
+});
+
+test.each([
+  [0, '0%'],
+  [0.004, '<1%'],
+  [0.236, '24%'],
+])('formats a probability of %d as %s', (probability, expected) => {
+  expect(formatProbability(probability)).toBe(expected);
 });

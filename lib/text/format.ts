@@ -31,6 +31,12 @@ export function formatHitRate(hitRate: number | null): string {
   return hitRate === null ? '—' : `${hitRate}%`;
 }
 
+/** "24%". A small chance gives "<1%", because "0%" would say that it cannot happen. */
+export function formatProbability(probability: number): string {
+  const percentage = Math.round(probability * 100);
+  return percentage === 0 && probability > 0 ? '<1%' : `${percentage}%`;
+}
+
 /** "Today", "Jan 7" or "Thu, Jan 7". The year is added once the month alone is ambiguous. */
 export function formatDay(timestamp: string, now: Date, { withWeekday = false } = {}): string {
   const date = new Date(timestamp);

@@ -1,13 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { queryReveal, renderWithReps } from '@/test/support/cardScreens';
+import { pressTab } from '@/test/support/interactions';
 import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
-import { advanceTime } from '@/test/support/renderApp';
-
-async function openCardsTab() {
-  fireEvent.press(screen.getByLabelText('Cards tab'));
-  await advanceTime();
-}
 
 test('check 1: the first rep is counted and reveals a Common card', async () => {
   await renderWithReps('/');
@@ -24,7 +19,7 @@ test('check 5: the 25th hit in a row puts a Legendary card in the grid', async (
   await tapOutcome('Hit');
   expect(queryReveal('Unshakeable, Legendary')).toBeOnTheScreen();
 
-  await openCardsTab();
+  await pressTab('Cards tab');
   expect(screen.getByLabelText(/^Unshakeable, Legendary card, 25 hits in a row/)).toBeOnTheScreen();
 });
 
@@ -34,7 +29,7 @@ test('check 6: the first major fall earns a Dubious card', async () => {
   await tapOutcome('Major fall');
   expect(queryReveal('Gravity Wins, Dubious')).toBeOnTheScreen();
 
-  await openCardsTab();
+  await pressTab('Cards tab');
   expect(screen.getByLabelText(/^Gravity Wins, Dubious card, First major fall/)).toBeOnTheScreen();
 });
 

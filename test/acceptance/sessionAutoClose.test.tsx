@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { createTestServices } from '@/test/support/createTestServices';
+import { pressTab } from '@/test/support/interactions';
 import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 async function renderWithLastRep({ minutesAgo }: { minutesAgo: number }) {
   const { storage, addTarget, logOutcomes } = await createTestServices({
@@ -11,11 +12,6 @@ async function renderWithLastRep({ minutesAgo }: { minutesAgo: number }) {
   });
   await logOutcomes(await addTarget('Lib'), ['bobble']);
   await renderApp({ storage });
-}
-
-async function openTab(title: string) {
-  fireEvent.press(screen.getByLabelText(`${title} tab`));
-  await advanceTime();
 }
 
 describe('acceptance check 10: session auto-close', () => {
@@ -29,14 +25,15 @@ describe('acceptance check 10: session auto-close', () => {
 
   it('adds a point to the trend line', async () => {
     await renderWithLastRep({ minutesAgo: 181 });
-    await openTab('Dashboard');
+    await pressTab('Dashboard tab');
     expect(screen.getByText('First session')).toBeOnTheScreen();
 
-    await openTab('Log');
+    await pressTab('Log tab');
     await tapOutcome('Hit');
-    await openTab('Dashboard');
+    await pressTab('Dashboard tab');
 
     expect(screen.getByText('Last 2 sessions')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/from 0% .* to 100%/)).toBeOnTheScreen();
   });
 
   it('continues the session 2 hours and 59 minutes after the last rep', async () => {

@@ -6,12 +6,12 @@ import type { ServiceContext } from '@/lib/services/context';
 import { deleteReps } from '@/lib/services/deleteReps';
 import { createFolder, deleteFolder, listFolders } from '@/lib/services/folders';
 import { logReps } from '@/lib/services/logReps';
-import { mergeRecords } from '@/lib/services/mergeRecords';
 import { endSession } from '@/lib/services/sessions';
 import { writeFolder } from '@/lib/storage/folderRepository';
 import { buildRep } from '@/test/support/builders';
 import type { MemoryStorage } from '@/test/support/MemoryStorage';
 import { readRawReps } from '@/test/support/recount';
+import { storeRecords } from '@/test/support/storeRecords';
 import { OUTCOMES } from '@/types/outcome';
 
 export const START_TIME = new Date('2027-01-09T18:00:00Z');
@@ -60,8 +60,6 @@ export async function runOperation(
   const reps = readRawReps(storage, folderId).filter((rep) => !rep.deleted);
   const selectedRep = reps[index % reps.length];
   const remoteTimeMs = services.getNow().getTime() - ageMinutes * 60_000 + 500;
-  const merge = (records: Parameters<typeof mergeRecords>[2]) =>
-    services.database.runTransaction((transaction) => mergeRecords(transaction, folderId, records));
 
   switch (type) {
     case 'log':
@@ -82,12 +80,12 @@ export async function runOperation(
         const at = new Date(remoteTimeMs + offsetMs).toISOString();
         return buildRep({ ...entry, sessionId, at, isOwnRep: false });
       });
-      return merge({ reps: remoteReps });
+      return storeRecords(services, folderId, { reps: remoteReps });
     }
     case 'mergeSession': {
       const id = selectedRep?.sessionId ?? randomUUID();
       const startedAt = new Date(remoteTimeMs - 60_000).toISOString();
-      return merge({
+      return storeRecords(services, folderId, {
         sessions: [{ id, startedAt, endedAt: new Date(remoteTimeMs).toISOString() }],
       });
     }

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderWithReps } from '@/test/support/cardScreens';
+import { pressTab } from '@/test/support/interactions';
 import { pressButton, tapOutcome } from '@/test/support/logScreen';
-import { advanceTime } from '@/test/support/renderApp';
 import { DEFAULT_LABELS } from '@/types/profile';
-
-async function selectTab(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
-}
 
 describe('milestones', () => {
   test('the empty state leads to Log', async () => {
@@ -49,14 +44,14 @@ describe('milestones', () => {
     await renderWithReps('/');
     await tapOutcome('Hit');
     await pressButton('Undo');
-    await selectTab('Cards tab');
+    await pressTab('Cards tab');
     expect(screen.getByLabelText(/^First Rep, Common card/)).toBeOnTheScreen();
   });
 
   test('slow storage shows the loading state and not the empty state', async () => {
     const { device } = await renderWithReps('/settings', { hit: 1 });
     device.storage.readDelay = new Promise(() => {});
-    await selectTab('Cards tab');
+    await pressTab('Cards tab');
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     expect(screen.queryByText('Start your collection')).toBeNull();
   });
@@ -64,7 +59,7 @@ describe('milestones', () => {
   test('a failed load can be retried', async () => {
     const { device } = await renderWithReps('/settings', { hit: 1 });
     const getMany = jest.spyOn(device.storage, 'getMany').mockRejectedValue(new Error('I/O error'));
-    await selectTab('Cards tab');
+    await pressTab('Cards tab');
     getMany.mockRestore();
     await pressButton('Try again');
     expect(screen.getByLabelText(/^First Rep, Common card/)).toBeOnTheScreen();
@@ -74,7 +69,7 @@ describe('milestones', () => {
 describe('stat cards', () => {
   test.each(['Season', 'Skill', 'Session'])('the %s card opens with its figures', async (kind) => {
     await renderWithReps('/cards', { hit: 3, bobble: 1 });
-    await selectTab('Stat cards');
+    await pressTab('Stat cards');
     await pressButton(new RegExp(`${kind} card`));
     const expectedName = new RegExp(`${kind} card, .*75% hit rate, Hit 3, Bobble 1, .*4 reps`);
     expect(screen.getByRole('img', { name: expectedName })).toBeOnTheScreen();
@@ -82,16 +77,16 @@ describe('stat cards', () => {
 
   test('a folder without reps shows the empty state', async () => {
     await renderWithReps('/cards');
-    await selectTab('Stat cards');
+    await pressTab('Stat cards');
     expect(screen.getByText('Put your stats on a card')).toBeOnTheScreen();
   });
 
   test('the figures include reps logged since the tab was last open', async () => {
     await renderWithReps('/cards', { hit: 1 });
-    await selectTab('Stat cards');
-    await selectTab('Log tab');
+    await pressTab('Stat cards');
+    await pressTab('Log tab');
     await tapOutcome('Bobble');
-    await selectTab('Cards tab');
+    await pressTab('Cards tab');
     expect(screen.getByLabelText(/^Lib, Skill card, .*50% hit rate/)).toBeOnTheScreen();
   });
 });

@@ -60,12 +60,17 @@ it("shows each of another phone's reps without waiting for a polling interval", 
   expect(getCounterLabel()).toContain('2 reps,');
 });
 
-it('makes one request every 25 seconds, and no write, while nothing changes', async () => {
-  const { api, device } = await renderOwner();
-  const setMany = jest.spyOn(device.storage, 'setMany');
+it('makes one request every 25 seconds while nothing changes', async () => {
+  const { api } = await renderOwner();
   api.requests.length = 0;
   await advanceTime(60_000);
   expect(api.requests.map(({ query }) => query.timeoutSeconds)).toEqual([25, 25]);
+});
+
+it('writes nothing while nothing changes', async () => {
+  const { device } = await renderOwner();
+  const setMany = jest.spyOn(device.storage, 'setMany');
+  await advanceTime(60_000);
   expect(setMany).not.toHaveBeenCalled();
 });
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { repeatOutcomes } from '@/test/support/builders';
 import { createTestServices } from '@/test/support/createTestServices';
+import { pressTab } from '@/test/support/interactions';
 import { tapOutcome } from '@/test/support/logScreen';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 // Every screen draws its content with `Text`, so the renders of `Text` measure those of a screen.
 const mockRenderCounts = { focused: 0, unfocused: 0 };
@@ -28,8 +29,7 @@ async function countRendersOfTap(repCount: number) {
   await logOutcomes(await addTarget('Lib'), repeatOutcomes({ bobble: repCount }));
   await renderApp({ storage });
   for (const tabName of ['Dashboard', 'Cards', 'Settings', 'Log']) {
-    fireEvent.press(screen.getByLabelText(`${tabName} tab`));
-    await advanceTime();
+    await pressTab(`${tabName} tab`);
   }
 
   Object.assign(mockRenderCounts, { focused: 0, unfocused: 0 });

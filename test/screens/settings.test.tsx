@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getProfileState, updateProfile, type ProfileChanges } from '@/lib/services/profile';
+import { updateProfile, type ProfileChanges } from '@/lib/services/profile';
 import { DATA_PREFIX } from '@/lib/storage/keys';
-import { createTestServices, openServices } from '@/test/support/createTestServices';
+import { readStoredProfile } from '@/test/support/backups';
+import { createTestServices } from '@/test/support/createTestServices';
 import { enterText, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { DEFAULT_LABELS } from '@/types/profile';
@@ -11,7 +12,7 @@ async function renderSettings(initialSettings: ProfileChanges = {}) {
   const { services, storage } = await createTestServices({ displayName: 'Sam' });
   await updateProfile(services, initialSettings);
   const { device } = await renderApp({ route: '/settings', storage });
-  const readProfile = async () => (await getProfileState(openServices(storage)))?.profile;
+  const readProfile = () => readStoredProfile(storage);
   return { device, storage, readProfile };
 }
 

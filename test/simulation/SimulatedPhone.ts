@@ -13,7 +13,7 @@ import { type SimulatedNetwork, waitMs } from './SimulatedNetwork';
 const MAX_CLOCK_OFFSET_MS = 5 * 60_000;
 const MEMBERSHIP_CHECK_INTERVAL_MS = 5_000;
 
-/** One run of the app. Once its writes are used up it is dead: its I/O calls never return. */
+/** One run of the app. After its last allowed write it has crashed: its I/O calls never return. */
 class AppProcess {
   remainingWriteCount = Infinity;
 
@@ -73,7 +73,7 @@ export class SimulatedPhone {
     this.launchApp();
   }
 
-  /** The app dies in the storage write that follows `writeCount` more. */
+  /** The app crashes in the storage write that follows `writeCount` more. */
   scheduleCrash(writeCount: number) {
     this.appProcess.remainingWriteCount = writeCount;
   }

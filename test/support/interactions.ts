@@ -9,6 +9,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await advanceTime();
 }
 
+/** Presses a segment (`'This week'`) or a tab (`'Log tab'`). */
+export async function pressTab(label: string) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+}
+
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();

@@ -27,7 +27,7 @@ export function CardArtwork({ content, width, isCompact, tilt }: CardFaceProps):
     <View style={{ flex: 1 }}>
       <Sunburst
         glowColor={finish.glowColor}
-        groundColor={finish.groundColor}
+        backgroundColor={finish.backgroundColor}
         hasCrosshatch={finish.hasCrosshatch}
       />
       {finish.foilBands.map((band, index) => (
@@ -39,7 +39,7 @@ export function CardArtwork({ content, width, isCompact, tilt }: CardFaceProps):
         </Animated.View>
       )}
       <View style={[StyleSheet.absoluteFill, { top: 15 * unit }]}>
-        <PoseArt pose={content.pose} color={finish.inkColor} />
+        <PoseArt pose={content.pose} color={finish.foregroundColor} />
       </View>
       <View style={[styles.topRow, { paddingHorizontal: 5 * unit, paddingTop: 3 * unit }]}>
         <View>
@@ -59,7 +59,7 @@ export function CardArtwork({ content, width, isCompact, tilt }: CardFaceProps):
               paddingHorizontal: 3 * unit,
               paddingVertical: 1.3 * unit,
               borderRadius: 4 * unit,
-              backgroundColor: finish.inkColor,
+              backgroundColor: finish.foregroundColor,
             }}
           >
             <CardText

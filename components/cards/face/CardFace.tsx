@@ -49,7 +49,7 @@ export function CardFace(props: CardFaceProps): ReactElement {
         }}
       >
         <CardArtwork {...props} />
-        <View style={{ height: 0.6 * unit, backgroundColor: finish.inkColor }} />
+        <View style={{ height: 0.6 * unit, backgroundColor: finish.foregroundColor }} />
         <Plate content={content} unit={unit} />
         <FoilLayer band={GLARE_BAND} cardWidth={width} tilt={tilt} />
       </View>

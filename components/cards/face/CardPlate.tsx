@@ -33,7 +33,7 @@ export function CardPlate({ content, unit }: PlateProps): ReactElement {
         <CardText variant="display" size={12 * unit * getTitleScale(content.title, 0.62)}>
           {content.title}
         </CardText>
-        <CardText size={4.6 * unit} color={FINISHES[content.finish].inkColor}>
+        <CardText size={4.6 * unit} color={FINISHES[content.finish].foregroundColor}>
           {content.subtitle}
         </CardText>
       </View>
@@ -69,7 +69,7 @@ export function CompactCardPlate({ content, unit }: PlateProps): ReactElement {
       <CardText variant="display" size={13 * unit * getTitleScale(content.title, 0.82)}>
         {content.title}
       </CardText>
-      <CardText size={10 * unit} color={FINISHES[content.finish].inkColor}>
+      <CardText size={10 * unit} color={FINISHES[content.finish].foregroundColor}>
         {content.badge}
       </CardText>
     </View>

@@ -23,12 +23,16 @@ const CROSSHATCH_PATH = Array.from({ length: 50 }, (_, index) => {
 
 interface SunburstProps {
   glowColor: string;
-  groundColor: string;
+  backgroundColor: string;
   hasCrosshatch?: boolean;
 }
 
 /** A radial glow with rays that covers its parent. */
-export function Sunburst({ glowColor, groundColor, hasCrosshatch }: SunburstProps): ReactElement {
+export function Sunburst({
+  glowColor,
+  backgroundColor,
+  hasCrosshatch,
+}: SunburstProps): ReactElement {
   const glowId = useId();
   const raysId = useId();
   return (
@@ -42,7 +46,7 @@ export function Sunburst({ glowColor, groundColor, hasCrosshatch }: SunburstProp
       <Defs>
         <RadialGradient id={glowId} cx={0} cy={0} r={125} gradientUnits="userSpaceOnUse">
           <Stop offset={0} stopColor={glowColor} />
-          <Stop offset={1} stopColor={groundColor} />
+          <Stop offset={1} stopColor={backgroundColor} />
         </RadialGradient>
         <RadialGradient id={raysId} cx={0} cy={0} r={140} gradientUnits="userSpaceOnUse">
           <Stop offset={0} stopColor="white" stopOpacity={0.13} />

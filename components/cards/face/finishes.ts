@@ -11,14 +11,14 @@ export interface FoilBand {
   direction: 1 | -1;
 }
 
-export interface Finish {
+interface Finish {
   frameColors: GradientColors;
   /** The colour of the figure, the badge and the subtitle. */
-  inkColor: string;
+  foregroundColor: string;
   /** Stands for the rarity off the card, on both light and dark backgrounds. */
   accentColor: string;
   glowColor: string;
-  groundColor: string;
+  backgroundColor: string;
   /** Replaces `glowColor` behind the card, where a dimmed gold would look brown. */
   backdropGlowColor?: string;
   foilBands: FoilBand[];
@@ -40,19 +40,19 @@ export const GLARE_BAND: FoilBand = {
 export const FINISHES: Record<Rarity, Finish> = {
   common: {
     frameColors: ['#f4f4f5', '#8b8b96', '#e4e4e7', '#71717a', '#d4d4d8'],
-    inkColor: '#f4f4f5',
+    foregroundColor: '#f4f4f5',
     accentColor: '#8b8b96',
     glowColor: '#767888',
-    groundColor: '#17171c',
+    backgroundColor: '#17171c',
     foilBands: [],
     sparkleCount: 0,
   },
   uncommon: {
     frameColors: ['#a7f3d0', '#10b981', '#6ee7b7', '#047857', '#a7f3d0'],
-    inkColor: '#bbf7d0',
+    foregroundColor: '#bbf7d0',
     accentColor: '#10b981',
     glowColor: '#0b9a6c',
-    groundColor: '#02261f',
+    backgroundColor: '#02261f',
     foilBands: [
       {
         colors: ['#22d3ee00', '#22d3ee4d', '#a3e63552', '#a3e63500'],
@@ -64,10 +64,10 @@ export const FINISHES: Record<Rarity, Finish> = {
   },
   rare: {
     frameColors: ['#bae6fd', '#3b82f6', '#7dd3fc', '#1d4ed8', '#a5f3fc'],
-    inkColor: '#cdeeff',
+    foregroundColor: '#cdeeff',
     accentColor: '#3b82f6',
     glowColor: '#0a5cf0',
-    groundColor: '#071449',
+    backgroundColor: '#071449',
     foilBands: [
       {
         colors: [
@@ -90,10 +90,10 @@ export const FINISHES: Record<Rarity, Finish> = {
   },
   epic: {
     frameColors: ['#f5d0fe', '#a855f7', '#e9b8ff', '#6d28d9', '#f9a8d4'],
-    inkColor: '#f8dcff',
+    foregroundColor: '#f8dcff',
     accentColor: '#a855f7',
     glowColor: '#9333ea',
-    groundColor: '#210947',
+    backgroundColor: '#210947',
     foilBands: [
       {
         colors: ['#ff2fb300', '#ff2fb359', '#fb923c45', '#fb923c00'],
@@ -110,10 +110,10 @@ export const FINISHES: Record<Rarity, Finish> = {
   },
   legendary: {
     frameColors: ['#fef3c7', '#d97706', '#fde68a', '#b45309', '#fef3c7'],
-    inkColor: '#fff0b3',
+    foregroundColor: '#fff0b3',
     accentColor: '#d97706',
     glowColor: '#b45f06',
-    groundColor: '#2a0730',
+    backgroundColor: '#2a0730',
     backdropGlowColor: '#c0267a',
     foilBands: [
       {
@@ -140,10 +140,10 @@ export const FINISHES: Record<Rarity, Finish> = {
   },
   dubious: {
     frameColors: ['#fda4af', '#9f3a3f', '#c9797c', '#7f1d1d', '#a8a29e'],
-    inkColor: '#fecdd3',
+    foregroundColor: '#fecdd3',
     accentColor: '#c2484f',
     glowColor: '#9b2c2c',
-    groundColor: '#240d10',
+    backgroundColor: '#240d10',
     foilBands: [],
     sparkleCount: 0,
     hasCrosshatch: true,

@@ -16,7 +16,7 @@ export function CardBack({ width }: { width: number }): ReactElement {
       className="flex-1 items-center justify-center overflow-hidden"
       style={{ borderRadius: getCardRadius(width), borderWidth: 3 * unit, borderColor: accent }}
     >
-      <Sunburst glowColor={primary} groundColor={PLATE_COLOR} />
+      <Sunburst glowColor={primary} backgroundColor={PLATE_COLOR} />
       <CardText variant="display" size={20 * unit}>
         Backspot
       </CardText>

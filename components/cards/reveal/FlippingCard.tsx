@@ -58,7 +58,7 @@ export function FlippingCard({
   return (
     <View>
       <Animated.View style={[StyleSheet.absoluteFill, { margin: -width * 0.7 }, burstStyle]}>
-        <Sparkles color={FINISHES[content.finish].inkColor} />
+        <Sparkles color={FINISHES[content.finish].foregroundColor} />
       </Animated.View>
       {/* Without its own native parent, iOS draws the card's far half behind sibling views. */}
       <View collapsable={false}>

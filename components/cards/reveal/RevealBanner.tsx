@@ -31,7 +31,7 @@ export function RevealBanner({
   onOpen,
   onDismiss,
 }: RevealBannerProps): ReactElement {
-  const { glowColor, backdropGlowColor, groundColor, inkColor, accentColor } =
+  const { glowColor, backdropGlowColor, backgroundColor, foregroundColor, accentColor } =
     FINISHES[content.finish];
   const isCompact = height < COMPACT_BANNER_HEIGHT;
   const maxFontScale = isCompact ? 1 : 1.2;
@@ -39,10 +39,10 @@ export function RevealBanner({
   return (
     <View
       className="overflow-hidden rounded-[20px] border"
-      style={{ height, backgroundColor: groundColor, borderColor: accentColor }}
+      style={{ height, backgroundColor: backgroundColor, borderColor: accentColor }}
     >
       <View className="absolute inset-y-0 -left-2/3 right-0 opacity-70">
-        <Sunburst glowColor={backdropGlowColor ?? glowColor} groundColor={groundColor} />
+        <Sunburst glowColor={backdropGlowColor ?? glowColor} backgroundColor={backgroundColor} />
       </View>
       <Pressable
         role="button"
@@ -53,7 +53,11 @@ export function RevealBanner({
       >
         <FlippingCard content={content} width={height * 0.82 * CARD_ASPECT_RATIO} />
         <View className="flex-1">
-          <Text variant="overline" maxFontSizeMultiplier={maxFontScale} style={{ color: inkColor }}>
+          <Text
+            variant="overline"
+            maxFontSizeMultiplier={maxFontScale}
+            style={{ color: foregroundColor }}
+          >
             New card
           </Text>
           <Text
@@ -74,7 +78,7 @@ export function RevealBanner({
             <Text
               maxFontSizeMultiplier={maxFontScale}
               className="mt-2 font-medium text-xs"
-              style={{ color: inkColor }}
+              style={{ color: foregroundColor }}
             >
               {queuedCount > 0 ? `Tap to view · ${queuedCount} more` : 'Tap to view'}
             </Text>

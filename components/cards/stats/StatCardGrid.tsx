@@ -6,16 +6,15 @@ import { CardTile, TileGrid, TileGridSkeleton } from '@/components/cards/TileGri
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
 import { Text } from '@/components/ui/text';
-import { type StatCard, useStatCardList } from '@/lib/hooks/cards/useStatCards';
+import { useStatCardList } from '@/lib/hooks/cards/useStatCards';
 import { useActiveFolder } from '@/lib/hooks/useSettings';
+import type { StatCard } from '@/lib/services/statCards';
+
+import { openStatCard } from './openStatCard';
 
 function renderTile({ params, content }: StatCard): ReactElement {
   return (
-    <CardTile
-      key={JSON.stringify(params)}
-      content={content}
-      onPress={() => router.navigate({ pathname: '/stat-card', params })}
-    />
+    <CardTile key={JSON.stringify(params)} content={content} onPress={() => openStatCard(params)} />
   );
 }
 

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { CardGlow } from '@/components/cards/face/CardGlow';
 import { CardActions } from '@/components/cards/viewer/CardActions';
-import { CardStage } from '@/components/cards/viewer/CardStage';
 import { StoryImage } from '@/components/cards/viewer/StoryImage';
 import { TiltingCard } from '@/components/cards/viewer/TiltingCard';
 import type { CardContent } from '@/lib/cards/cardContent';
+
+import { CardContainer } from './CardContainer';
 
 export function CardViewer({ content }: { content: CardContent }): ReactElement {
   const imageRef = useRef<View>(null);
@@ -17,7 +18,7 @@ export function CardViewer({ content }: { content: CardContent }): ReactElement 
         <StoryImage ref={imageRef} content={content} />
       </View>
       <View className="flex-1 bg-background">
-        <CardStage>
+        <CardContainer>
           {(cardWidth) => (
             <>
               <View className="absolute -inset-x-28 inset-y-0">
@@ -26,7 +27,7 @@ export function CardViewer({ content }: { content: CardContent }): ReactElement 
               <TiltingCard content={content} width={cardWidth} />
             </>
           )}
-        </CardStage>
+        </CardContainer>
         <CardActions imageRef={imageRef} />
       </View>
     </View>

@@ -24,8 +24,8 @@ export function StoryImage({
   ref: Ref<View>;
 }): ReactElement {
   const finish = FINISHES[content.finish];
-  const pixel = 1 / PixelRatio.get();
-  const cardWidth = 810 * pixel;
+  const pointsPerPixel = 1 / PixelRatio.get();
+  const cardWidth = 810 * pointsPerPixel;
 
   return (
     <View
@@ -34,22 +34,22 @@ export function StoryImage({
       style={[
         styles.image,
         {
-          width: STORY_IMAGE_SIZE.widthPx * pixel,
-          height: STORY_IMAGE_SIZE.heightPx * pixel,
-          gap: 52 * pixel,
+          width: STORY_IMAGE_SIZE.widthPx * pointsPerPixel,
+          height: STORY_IMAGE_SIZE.heightPx * pointsPerPixel,
+          gap: 52 * pointsPerPixel,
         },
       ]}
     >
       <Sunburst
         glowColor={finish.backdropGlowColor ?? finish.glowColor}
-        groundColor={finish.groundColor}
+        backgroundColor={finish.backgroundColor}
       />
       {SPARKLE_FIELD_TOPS_PX.map((top) => (
-        <View key={top} style={[styles.sparkleField, { top: top * pixel }]}>
-          <Sparkles color={finish.inkColor} />
+        <View key={top} style={[styles.sparkleField, { top: top * pointsPerPixel }]}>
+          <Sparkles color={finish.foregroundColor} />
         </View>
       ))}
-      <CardText variant="display" size={112 * pixel}>
+      <CardText variant="display" size={112 * pointsPerPixel}>
         {content.storyHeading}
       </CardText>
       <View>
@@ -61,7 +61,7 @@ export function StoryImage({
               {
                 opacity: 0.16,
                 borderRadius: getCardRadius(cardWidth),
-                backgroundColor: finish.inkColor,
+                backgroundColor: finish.foregroundColor,
                 transform: [{ rotate: angle }],
               },
             ]}
@@ -70,10 +70,10 @@ export function StoryImage({
         <CardFace content={content} width={cardWidth} />
       </View>
       <View style={styles.signature}>
-        <CardText variant="display" size={56 * pixel}>
+        <CardText variant="display" size={56 * pointsPerPixel}>
           Backspot
         </CardText>
-        <CardText variant="label" size={24 * pixel} color={finish.inkColor}>
+        <CardText variant="label" size={24 * pointsPerPixel} color={finish.foregroundColor}>
           Every rep counts
         </CardText>
       </View>

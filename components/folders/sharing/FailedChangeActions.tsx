@@ -2,12 +2,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { MutationDialog } from '@/components/layout/MutationDialog';
 import { Button } from '@/components/ui/button';
 import { useServices } from '@/lib/hooks/useServices';
 import { discardFailedItems } from '@/lib/sync/failedItems';
 
 import { useRetrySync } from '../useRetrySync';
-import { MutationDialog } from './MutationDialog';
 
 export function FailedChangeActions({ folderId }: { folderId: string }): ReactElement {
   const services = useServices();

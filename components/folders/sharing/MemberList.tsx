@@ -3,6 +3,7 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 
+import { MutationDialog } from '@/components/layout/MutationDialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
@@ -10,8 +11,6 @@ import { useMembers } from '@/lib/hooks/sync/useSharingData';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { getErrorMessage } from '@/lib/services/errors';
 import type { FolderSharing, Member } from '@/types/sync';
-
-import { MutationDialog } from './MutationDialog';
 
 function getFooter(isOwner: boolean, otherMemberCount: number): string | undefined {
   if (!isOwner) return 'To add someone, ask the owner for the code.';

@@ -1,9 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 
+import { MutationDialog } from '@/components/layout/MutationDialog';
 import { ListRow } from '@/components/ui/list';
-
-import { MutationDialog } from './MutationDialog';
 
 interface ReplaceCodeRowProps {
   replaceCode: () => Promise<void>;

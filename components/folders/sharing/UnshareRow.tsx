@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 
 import { closeScreen } from '@/components/layout/closeScreen';
+import { MutationDialog } from '@/components/layout/MutationDialog';
 import { ListRow } from '@/components/ui/list';
 import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { useServices } from '@/lib/hooks/useServices';
@@ -10,7 +11,6 @@ import { unshareFolder } from '@/lib/sync/sharing';
 import type { Folder } from '@/types/folder';
 
 import { PendingRepsWarning } from '../PendingRepsWarning';
-import { MutationDialog } from './MutationDialog';
 
 const OWNER_CONTENT = {
   row: { icon: CloudOff, label: 'Stop sharing' },

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { closeScreen } from '@/components/layout/closeScreen';
+import { useShowError } from '@/components/layout/useShowError';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useShowError } from '@/components/log/useShowError';
 import { useNow } from '@/lib/hooks/useNow';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { selectFolder } from '@/lib/services/folders';

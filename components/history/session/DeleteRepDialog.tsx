@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { AlertDialog } from '@/components/ui/alert-dialog';
-import { useToast } from '@/components/ui/toast';
-import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
+import { MutationDialog } from '@/components/layout/MutationDialog';
+import { useServices } from '@/lib/hooks/useServices';
 import { deleteReps } from '@/lib/services/deleteReps';
-import { getErrorMessage } from '@/lib/services/errors';
 import { formatTimeOfDay } from '@/lib/text/format';
 import type { Folder } from '@/types/folder';
 import type { Rep } from '@/types/rep';
@@ -22,25 +20,17 @@ export function DeleteRepDialog({
   repTitle,
   onClose,
 }: DeleteRepDialogProps): ReactElement {
-  const { mutate, isPending, error } = useServiceMutation(deleteReps);
-  const showToast = useToast();
+  const services = useServices();
   const scope = folder.sharing ? 'this shared folder, for everyone' : 'your stats';
 
-  function finishDeletion(): void {
-    onClose();
-    showToast('Rep deleted');
-  }
-
   return (
-    <AlertDialog
-      open
+    <MutationDialog
       destructive
       title="Delete this rep?"
       description={`“${repTitle}” at ${formatTimeOfDay(rep.at)} will be removed from ${scope}. This can’t be undone.`}
       confirmLabel="Delete rep"
-      loading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => mutate({ folderId: folder.id, reps: [rep] }, { onSuccess: finishDeletion })}
+      successMessage="Rep deleted"
+      runAction={() => deleteReps(services, { folderId: folder.id, reps: [rep] })}
       onClose={onClose}
     />
   );

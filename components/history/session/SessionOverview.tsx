@@ -2,11 +2,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openStatCard } from '@/components/cards/stats/openStatCard';
 import { OutcomeSummaryCard } from '@/components/dashboard/OutcomeSummaryCard';
 import { RankingCard } from '@/components/dashboard/RankingCard';
-import { FigureTile } from '@/components/season/FigureTile';
 import { SessionTape } from '@/components/tape/SessionTape';
 import { Button } from '@/components/ui/button';
+import { FigureTile } from '@/components/ui/figure-tile';
 import { Text } from '@/components/ui/text';
 import type { SessionDetails } from '@/lib/hooks/history/useSessionDetails';
 import { useNow } from '@/lib/hooks/useNow';
@@ -14,7 +15,6 @@ import { useActiveFolder } from '@/lib/hooks/useSettings';
 import { isSessionOpen } from '@/lib/sessions/mergeSessions';
 import { formatElapsedTime, formatNumber, formatTimeOfDay } from '@/lib/text/format';
 
-import { openStatCard } from './openStatCard';
 import { RecapBanner } from './RecapBanner';
 
 interface SessionOverviewProps {
@@ -44,7 +44,7 @@ export function SessionOverview({ details, isRecap }: SessionOverviewProps): Rea
           label="Make a stat card"
           icon={Sparkles}
           variant="secondary"
-          onPress={() => openStatCard(session.id)}
+          onPress={() => openStatCard({ kind: 'session', sessionId: session.id })}
         />
       )}
       <SessionTape folderId={folder.id} session={session} />

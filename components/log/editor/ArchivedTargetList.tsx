@@ -3,8 +3,8 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 
 import { closeScreen } from '@/components/layout/closeScreen';
+import { useShowError } from '@/components/layout/useShowError';
 import { selectArchivedTargets } from '@/components/log/targets/selectArchivedTargets';
-import { useShowError } from '@/components/log/useShowError';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list';

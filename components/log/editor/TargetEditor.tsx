@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { closeScreen } from '@/components/layout/closeScreen';
 import { ModalFrame } from '@/components/layout/ModalFrame';
-import { useShowError } from '@/components/log/useShowError';
+import { useShowError } from '@/components/layout/useShowError';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { FormTextField } from '@/components/ui/text-field';

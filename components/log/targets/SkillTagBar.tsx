@@ -6,10 +6,9 @@ import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from 'react-n
 import { Chip } from '@/components/ui/chip';
 import type { LogState } from '@/lib/hooks/log/useLogState';
 import type { TargetActions } from '@/lib/hooks/log/useTargetActions';
+import { SCREEN_PADDING } from '@/lib/theme/dimensions';
 
 import { OPEN_MENU_ACTION } from './targetAccessibility';
-
-const SCREEN_PADDING = 16;
 
 interface SkillTagBarProps {
   state: LogState;

@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 
-import { useShowError } from '@/components/log/useShowError';
+import { useShowError } from '@/components/layout/useShowError';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { useToast } from '@/components/ui/toast';
 import { useDeletionCheck } from '@/lib/hooks/log/useDeletionCheck';

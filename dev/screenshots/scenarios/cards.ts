@@ -1,12 +1,10 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
-import { defineScenarios, enableFault } from '../defineScenarios';
+import { clickButton, defineScenarios, enableFault } from '../defineScenarios';
 
 const REVEAL_DELAY_MS = 1200;
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 function waitForCard(page: Page): Promise<void> {
   return page.getByRole('img', { name: / card, / }).waitFor();
@@ -18,8 +16,16 @@ function openStatCards(page: Page): Promise<void> {
 
 async function openStatCard(page: Page, name: RegExp): Promise<void> {
   await openStatCards(page);
-  await pressButton(page, name);
+  await clickButton(page, name);
   await waitForCard(page);
+}
+
+async function showExportedImage(page: Page): Promise<void> {
+  await openStatCard(page, /Season card/);
+  const downloadEvent = page.waitForEvent('download');
+  await clickButton(page, 'Save to photos');
+  const png = await readFile(await (await downloadEvent).path(), 'base64');
+  await page.setContent(`<img src="data:image/png;base64,${png}" width="100%">`);
 }
 
 async function logHits(page: Page, label: string | RegExp, clickCount: number): Promise<void> {
@@ -101,7 +107,7 @@ defineScenarios([
     sample: 'one-rep',
     faults: ['photosDenied'],
     steps: async (page) => {
-      await pressButton(page, 'Save to photos');
+      await clickButton(page, 'Save to photos');
       await page.getByText('Photo access is off').waitFor();
     },
   },
@@ -110,7 +116,7 @@ defineScenarios([
     route: '/card/totalReps-1',
     sample: 'one-rep',
     steps: async (page) => {
-      await pressButton(page, 'Copy image');
+      await clickButton(page, 'Copy image');
       await page.getByText('Image copied').waitFor();
     },
   },
@@ -133,6 +139,7 @@ defineScenarios([
     sample: 'long-names',
     steps: (page) => openStatCard(page, /Group card/),
   },
+  { name: 'card-exported-image', route: '/cards', sample: 'athlete', steps: showExportedImage },
   { name: 'stat-card-no-reps', route: '/stat-card?kind=season', sample: 'empty' },
 
   {

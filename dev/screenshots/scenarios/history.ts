@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenarios, enableFault } from '../defineScenarios';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
+import { clickButton, defineScenarios, enableFault } from '../defineScenarios';
 
 function waitForList(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'List' }).waitFor();

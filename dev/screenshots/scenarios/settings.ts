@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenarios } from '../defineScenarios';
+import { clickButton, defineScenarios } from '../defineScenarios';
 
 const settings = { route: '/settings', sample: 'one-rep' };
 const displayName = { route: '/settings/display-name', sample: 'one-rep' };
 const outcomeLabels = { route: '/settings/outcome-labels', sample: 'one-rep' };
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 defineScenarios([
   { name: 'settings', ...settings },
@@ -24,13 +20,13 @@ defineScenarios([
     faults: ['failingWrites'],
     steps: (page) => page.getByRole('radio', { name: 'Coach' }).click(),
   },
-  { name: 'settings-week-start', ...settings, steps: (page) => clickButton(page, 'Week starts') },
+  { name: 'settings-week-start', ...settings, steps: (page) => clickButton(page, /^Week starts/) },
   {
     name: 'settings-season-start',
     ...settings,
-    steps: (page) => clickButton(page, 'Season starts'),
+    steps: (page) => clickButton(page, /^Season starts/),
   },
-  { name: 'settings-delete-all', ...settings, steps: (page) => clickButton(page, 'Delete all') },
+  { name: 'settings-delete-all', ...settings, steps: (page) => clickButton(page, /^Delete all/) },
   { name: 'settings-display-name', ...displayName },
   {
     name: 'settings-discard-changes',

@@ -68,7 +68,7 @@ async function openPeople(page: Page): Promise<void> {
 }
 
 /** Ends on the switcher. Resolves to the folder's join code. */
-async function loseMembership(page: Page): Promise<string> {
+async function revokeMembership(page: Page): Promise<string> {
   const folder = await joinTeam(page);
   folder.members.clear();
   folder.recordChange();
@@ -102,7 +102,7 @@ async function logRejectedRep(page: Page): Promise<void> {
 }
 
 /** Steps that run `setUpPage` and then press each of `buttonLabels`. */
-function pressAfter(
+function createButtonSteps(
   setUpPage: (page: Page) => Promise<void>,
   ...buttonLabels: string[]
 ): (page: Page) => Promise<void> {
@@ -122,12 +122,12 @@ const athlete = { ...coach, sample: 'athlete' };
 const joinLink = { ...coach, sample: 'empty', route: '/join?code=K7M4QX' };
 
 defineScenarios([
-  { ...coach, name: 'sharing-consent', steps: pressAfter(openSwitcher, 'Make shared') },
+  { ...coach, name: 'sharing-consent', steps: createButtonSteps(openSwitcher, 'Make shared') },
   { ...coach, name: 'sharing-invitation', steps: shareWithTeam },
   {
     ...longNames,
     name: 'sharing-long-names',
-    steps: pressAfter(shareWithLongName, 'Stop sharing', 'Cancel'),
+    steps: createButtonSteps(shareWithLongName, 'Stop sharing', 'Cancel'),
   },
   {
     ...coach,
@@ -159,17 +159,21 @@ defineScenarios([
       await getButton(page, 'Invite').click();
     },
   },
-  { ...coach, name: 'sharing-offline', steps: pressAfter(logOffline, 'Invite') },
-  { ...coach, name: 'sharing-failed', steps: pressAfter(logRejectedRep, 'Invite') },
-  { ...coach, name: 'sharing-remove', steps: pressAfter(shareWithTeam, 'Remove Alex') },
+  { ...coach, name: 'sharing-offline', steps: createButtonSteps(logOffline, 'Invite') },
+  { ...coach, name: 'sharing-failed', steps: createButtonSteps(logRejectedRep, 'Invite') },
+  { ...coach, name: 'sharing-remove', steps: createButtonSteps(shareWithTeam, 'Remove Alex') },
   {
     ...coach,
     name: 'sharing-replace-offline',
-    steps: pressAfter(logOffline, 'Invite', 'Replace the code', 'Replace'),
+    steps: createButtonSteps(logOffline, 'Invite', 'Replace the code', 'Replace'),
   },
-  { ...coach, name: 'sharing-stop', steps: pressAfter(logOffline, 'Invite', 'Stop sharing') },
+  {
+    ...coach,
+    name: 'sharing-stop',
+    steps: createButtonSteps(logOffline, 'Invite', 'Stop sharing'),
+  },
   { ...athlete, name: 'sharing-member', steps: openPeople },
-  { ...athlete, name: 'sharing-leave', steps: pressAfter(openPeople, 'Leave folder') },
+  { ...athlete, name: 'sharing-leave', steps: createButtonSteps(openPeople, 'Leave folder') },
   {
     ...coach,
     name: 'folders-shared',
@@ -184,11 +188,15 @@ defineScenarios([
       await getButton(page, 'Close').click();
     },
   },
-  { ...longNames, name: 'folders-long-names', steps: pressAfter(shareWithLongName, 'Close') },
+  {
+    ...longNames,
+    name: 'folders-long-names',
+    steps: createButtonSteps(shareWithLongName, 'Close'),
+  },
   { ...coach, name: 'folders-offline', steps: logOffline },
   { ...coach, name: 'folders-failed', steps: logRejectedRep },
-  { ...athlete, name: 'folders-sharing-ended', steps: loseMembership },
-  { ...coach, name: 'sharing-log-header', steps: pressAfter(logOffline, 'Close') },
+  { ...athlete, name: 'folders-sharing-ended', steps: revokeMembership },
+  { ...coach, name: 'sharing-log-header', steps: createButtonSteps(logOffline, 'Close') },
   { ...joinLink, name: 'join-empty', route: '/join' },
   {
     ...joinLink,
@@ -207,11 +215,11 @@ defineScenarios([
   {
     ...joinLink,
     name: 'join-offline',
-    steps: pressAfter((page) => page.context().setOffline(true), 'Join'),
+    steps: createButtonSteps((page) => page.context().setOffline(true), 'Join'),
   },
   {
     ...athlete,
     name: 'join-merge',
-    steps: async (page) => submitJoinCode(page, await loseMembership(page)),
+    steps: async (page) => submitJoinCode(page, await revokeMembership(page)),
   },
 ]);

@@ -5,10 +5,11 @@ import { setImageAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Accelerometer } from 'expo-sensors';
 import { shareAsync } from 'expo-sharing';
-import { PixelRatio, Platform } from 'react-native';
+import { PixelRatio, Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { OUTCOMES } from '@/types/outcome';
@@ -36,6 +37,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(),
@@ -205,4 +207,15 @@ describe('shareFile', () => {
     await Promise.all(shares);
     expect(shareAsync).toHaveBeenCalledTimes(2);
   });
+});
+
+it('shares text through the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await nativeDevice.shareText('Join with K7M4QX');
+  expect(share).toHaveBeenCalledWith({ message: 'Join with K7M4QX' });
+});
+
+it("opens the app's page in the system settings", async () => {
+  await nativeDevice.openSystemSettings();
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

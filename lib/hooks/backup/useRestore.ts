@@ -12,7 +12,7 @@ export type RestoreState =
   | { status: 'idle' }
   | { status: 'validating'; progress: number }
   | { status: 'rejected'; error: Error; fileName?: string }
-  | { status: 'ready'; summary: BackupSummary; error: Error | null; restore: () => void }
+  | { status: 'ready'; summary: BackupSummary; error: Error | null; startRestore: () => void }
   | { status: 'restoring'; progress: number }
   | { status: 'restored' };
 
@@ -63,8 +63,8 @@ export function useRestore(): RestoreFlow {
     const { backup, summary } = validation.data;
     if (restoration.isPending) return { status: 'restoring', progress };
     if (restoration.isSuccess) return { status: 'restored' };
-    const restore = (): void => restoration.mutate(backup);
-    return { status: 'ready', summary, error: restoration.error, restore };
+    const startRestore = (): void => restoration.mutate(backup);
+    return { status: 'ready', summary, error: restoration.error, startRestore };
   }
 
   return { state: getState(), isPickerOpen: picker.isPending, pickFile: () => picker.mutate() };

@@ -7,7 +7,7 @@ import type { DeviceServices } from '@/lib/device/deviceServices';
 
 export type CardExportAction = 'share' | 'save' | 'copy';
 
-export type CardExportResult =
+type CardExportResult =
   | 'shared'
   | 'saved'
   | 'copied'

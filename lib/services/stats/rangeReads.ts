@@ -11,7 +11,7 @@ import type { Transaction } from '@/lib/storage/Transaction';
 import type { Rep } from '@/types/rep';
 import type { MergedSession, SessionStreaks } from '@/types/session';
 
-// A range selects reps by their own timestamp. Stored aggregates answer for a session that lies
+// A range selects reps by their own timestamp. Stored aggregates are used for a session that lies
 // inside it, so reps are read only for a session that crosses one of its bounds.
 
 async function readRepsInRange(

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { TargetKind } from '@/types/target';
 
-const LIFT_TIMEOUT_MS = 5000;
+const DRAG_ACTIVATION_TIMEOUT_MS = 5000;
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -31,6 +31,8 @@ export async function holdTarget(page: Page, name: string) {
     await tile.hover();
     const initialWidth = await getTileWidth();
     await page.mouse.down();
-    await expect.poll(getTileWidth, { timeout: LIFT_TIMEOUT_MS }).toBeGreaterThan(initialWidth + 5);
+    await expect
+      .poll(getTileWidth, { timeout: DRAG_ACTIVATION_TIMEOUT_MS })
+      .toBeGreaterThan(initialWidth + 5);
   }).toPass();
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getFolderPrefix, getTargetsKey } from '@/lib/storage/keys';
+import { getLogSelectionKey, getTargetsKey } from '@/lib/storage/keys';
 import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { returnFromBackground } from '@/test/support/returnFromBackground';
@@ -85,7 +85,7 @@ describe('loading Log', () => {
 
   it('logs despite an unreadable selection and does not overwrite it', async () => {
     const { storage, folderId } = await seedSkills(['Lib', 'Scorpion']);
-    const keyName = `${getFolderPrefix(folderId)}logSelection`;
+    const keyName = getLogSelectionKey(folderId).name;
     storage.values.set(keyName, '{');
     await renderApp({ storage });
 

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { updateTarget } from '@/lib/services/targets';
 import { getSessionKey } from '@/lib/storage/keys';
+import { pressTab } from '@/test/support/interactions';
 import { pressButton } from '@/test/support/logScreen';
 import { renderApp } from '@/test/support/renderApp';
 
-import { pressTab, seedFolder, seedThreeSessions } from './support';
+import { seedFolder, seedThreeSessions } from './support';
 
 describe('with reps', () => {
   beforeEach(async () => {

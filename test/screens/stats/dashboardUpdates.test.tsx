@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 
 import { createFolder, selectFolder } from '@/lib/services/folders';
 import { getSessionCountKey } from '@/lib/storage/keys';
+import { pressTab } from '@/test/support/interactions';
 import { pressButton, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { returnFromBackground } from '@/test/support/returnFromBackground';
 
-import { pressTab, seedFolder, seedThreeSessions } from './support';
+import { seedFolder, seedThreeSessions } from './support';
 
 describe('after a rep on Log', () => {
   beforeEach(async () => {

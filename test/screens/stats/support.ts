@@ -1,8 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { repeatOutcomes } from '@/test/support/builders';
 import { createTestServices } from '@/test/support/createTestServices';
-import { advanceTime } from '@/test/support/renderApp';
 import type { OutcomeCounts } from '@/types/outcome';
 import type { Mode } from '@/types/profile';
 
@@ -51,10 +48,4 @@ export async function seedTaggedGroups() {
   await seeded.logAt(TODAY, leftId, { hit: 5 }, libId);
   await seeded.logAt(TODAY, leftId, { hit: 1, building_fall: 4 }, fullUpId);
   return { ...seeded, leftId };
-}
-
-/** Presses a range (`'This week'`) or a tab (`'Log tab'`). */
-export async function pressTab(label: string) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
 }

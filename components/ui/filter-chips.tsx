@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
+import { Chip } from './chip';
 
 interface FilterChipsProps<Value> {
   options: readonly { value: Value; label: string }[];

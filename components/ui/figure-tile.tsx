@@ -2,10 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, PressableCard } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { useIsNarrowLayout } from '@/lib/hooks/stats/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/lib/hooks/layout/useIsNarrowLayout';
+
+import { Card, PressableCard } from './card';
+import { Icon } from './icon';
+import { Text } from './text';
 
 interface FigureTileProps {
   label: string;

@@ -3,12 +3,12 @@ import { type LayoutChangeEvent, View } from 'react-native';
 
 import { CARD_ASPECT_RATIO } from '@/components/cards/face/dimensions';
 
-/** The share of the stage that the card covers. The rest is room for its corners to tilt into. */
+/** The fraction of the container that the card covers. The rest is room for its corners to tilt into. */
 const FILL_RATIO = 0.87;
 const MAX_CARD_WIDTH = 420;
 
 /** Fills the free space and passes `children` the card width that fits, or null before layout. */
-export function CardStage({
+export function CardContainer({
   children,
 }: {
   children: (cardWidth: number | null) => ReactNode;
