@@ -8,16 +8,25 @@ import { useSettings } from '@/lib/hooks/useSettings';
 import { clearCardReveals, dismissCardReveal, useCardRevealStore } from '@/stores/cardRevealStore';
 
 const MAX_HEIGHT_TO_WIDTH_RATIO = 0.48;
+const TITLE_BAR_HEIGHT = 56;
+
+interface CardRevealProps {
+  /** Keeps the banner off the content under the title bar. */
+  isLimitedToTitleBar: boolean;
+}
 
 /**
  * Shows newly earned cards one at a time. It never draws outside its parent, and only the banner
  * takes touches. The queue waits while another screen has focus and is emptied on unmount.
  */
-export const CardReveal = memo(function CardReveal(): ReactElement {
+export const CardReveal = memo(function CardReveal({
+  isLimitedToTitleBar,
+}: CardRevealProps): ReactElement {
   const { hideDubiousCards } = useSettings();
   const isFocused = useIsFocused();
   const queue = useCardRevealStore((state) => state.queue);
-  const maxHeight = useWindowDimensions().width * MAX_HEIGHT_TO_WIDTH_RATIO;
+  const { width } = useWindowDimensions();
+  const maxHeight = isLimitedToTitleBar ? TITLE_BAR_HEIGHT : width * MAX_HEIGHT_TO_WIDTH_RATIO;
   const [availableHeight, setAvailableHeight] = useState(maxHeight);
 
   useEffect(() => clearCardReveals, []);

@@ -40,7 +40,7 @@ export function FolderLoader({ folderId, title, children }: FolderLoaderProps): 
       {folders.isSuccess && (
         <EmptyState
           icon={FolderX}
-          message="This folder isn’t on your phone any more."
+          message="This folder isn’t on your phone anymore."
           action={{ label: 'Go back', onPress: closeScreen }}
         />
       )}

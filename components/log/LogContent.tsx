@@ -50,7 +50,8 @@ export function LogContent({ snapshot }: { snapshot: LogSnapshot }): ReactElemen
         {isFloorView && (
           <SkillTagBar state={state} actions={targetActions} onOpenMenu={setMenuTargetId} />
         )}
-        <CardReveal />
+        {/* A coach's next tap is usually on another group's tile. */}
+        <CardReveal isLimitedToTitleBar={hasGroups && isButtonView} />
       </View>
       {isButtonView && (
         <OutcomeButtonPanel

@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import { createPreviewPath } from '@/dev/previewOptions';
 
-import { getButton, tapOutcome } from './support/logScreen';
+import { addTarget, getButton, tapOutcome } from './support/logScreen';
 
 test('a revealed card is saved as a 1080 × 1920 PNG', async ({ page }) => {
   await page.goto(createPreviewPath('/', { sample: 'one-rep' }));
@@ -28,4 +28,15 @@ test('the reveal ends above Undo on the smallest phone', async ({ page }) => {
   const undo = await getButton(page, 'Undo').boundingBox();
 
   expect(reveal.y + reveal.height).toBeLessThanOrEqual(undo.y);
+});
+
+test("a coach's reveal leaves the group tiles uncovered", async ({ page }) => {
+  await page.goto(createPreviewPath('/', { sample: 'empty-coach' }));
+  await addTarget(page, 'group', 'Center');
+  await tapOutcome(page, 'Hit');
+
+  const reveal = await page.getByLabel(/^New card/).boundingBox();
+  const tile = await getButton(page, 'Center').boundingBox();
+
+  expect(reveal.y + reveal.height).toBeLessThanOrEqual(tile.y);
 });

@@ -9,6 +9,8 @@ import { FlippingCard } from '@/components/cards/reveal/FlippingCard';
 import { Text } from '@/components/ui/text';
 import type { CardContent } from '@/lib/cards/cardContent';
 
+/** Below this height there is room for two lines only. */
+const SLIM_BANNER_HEIGHT = 80;
 /** Below this height there is no room for the hint line or for enlarged text. */
 const COMPACT_BANNER_HEIGHT = 136;
 const LARGE_BANNER_HEIGHT = 176;
@@ -33,13 +35,14 @@ export function RevealBanner({
 }: RevealBannerProps): ReactElement {
   const { glowColor, backdropGlowColor, backgroundColor, foregroundColor, accentColor } =
     FINISHES[content.finish];
+  const isSlim = height < SLIM_BANNER_HEIGHT;
   const isCompact = height < COMPACT_BANNER_HEIGHT;
   const maxFontScale = isCompact ? 1 : 1.2;
 
   return (
     <View
       className="overflow-hidden rounded-[20px] border"
-      style={{ height, backgroundColor: backgroundColor, borderColor: accentColor }}
+      style={{ height, backgroundColor, borderColor: accentColor }}
     >
       <View className="absolute inset-y-0 -left-2/3 right-0 opacity-70">
         <Sunburst glowColor={backdropGlowColor ?? glowColor} backgroundColor={backgroundColor} />
@@ -52,14 +55,16 @@ export function RevealBanner({
         className="flex-1 flex-row items-center gap-4 px-4 active:opacity-80"
       >
         <FlippingCard content={content} width={height * 0.82 * CARD_ASPECT_RATIO} />
-        <View className="flex-1">
-          <Text
-            variant="overline"
-            maxFontSizeMultiplier={maxFontScale}
-            style={{ color: foregroundColor }}
-          >
-            New card
-          </Text>
+        <View className={isSlim ? 'flex-1 pr-6' : 'flex-1'}>
+          {!isSlim && (
+            <Text
+              variant="overline"
+              maxFontSizeMultiplier={maxFontScale}
+              style={{ color: foregroundColor }}
+            >
+              New card
+            </Text>
+          )}
           <Text
             variant="wordmark"
             maxFontSizeMultiplier={1}
@@ -71,8 +76,12 @@ export function RevealBanner({
           >
             {content.title}
           </Text>
-          <Text maxFontSizeMultiplier={maxFontScale} className="font-medium text-sm text-white">
-            {content.subtitle}
+          <Text
+            maxFontSizeMultiplier={maxFontScale}
+            numberOfLines={isSlim ? 1 : undefined}
+            className="font-medium text-sm text-white"
+          >
+            {isSlim ? `New card · ${content.subtitle}` : content.subtitle}
           </Text>
           {!isCompact && (
             <Text
@@ -89,7 +98,7 @@ export function RevealBanner({
         role="button"
         aria-label="Dismiss new card"
         onPress={onDismiss}
-        className="absolute right-0 top-0 h-11 w-11 items-center justify-center active:opacity-60"
+        className="absolute right-0 top-1 h-11 w-11 items-center justify-center active:opacity-60"
       >
         <X size={18} color={PLATE_TEXT_COLOR} />
       </Pressable>

@@ -150,6 +150,13 @@ defineScenarios([
     captureDelayMs: REVEAL_DELAY_MS,
   },
   {
+    name: 'card-reveal-coach',
+    route: '/',
+    sample: 'coach-untagged',
+    steps: (page) => logHits(page, 'Hit', 25),
+    captureDelayMs: REVEAL_DELAY_MS,
+  },
+  {
     name: 'card-reveal-floor-long-labels',
     route: '/',
     sample: 'long-names',

@@ -139,7 +139,7 @@ describe('rename', () => {
   it('reports an unknown folderId', async () => {
     await renderApp({ storage: await seedFolders(), route: '/folder-editor?folderId=unknown' });
 
-    expect(screen.getByText('This folder isn’t on your phone any more.')).toBeOnTheScreen();
+    expect(screen.getByText('This folder isn’t on your phone anymore.')).toBeOnTheScreen();
   });
 });
 
