@@ -96,7 +96,9 @@ describe('a poll', () => {
 
   it('does not make the folder offline when it is aborted', async () => {
     const { member } = await createSharedFolder();
-    const poll = pollChanges(member.context, await member.getMembership(), AbortSignal.abort());
+    const poll = pollChanges(member.context, await member.getMembership(), {
+      signal: AbortSignal.abort(),
+    });
     await expect(poll).rejects.toThrow('no response');
     expect((await member.getStatus()).state).toBe('synced');
   });

@@ -36,12 +36,12 @@ export async function downloadNextPage(
 export async function pollChanges(
   context: SyncContext,
   membership: Membership,
-  signal?: AbortSignal,
+  { signal, canWait = true }: { signal?: AbortSignal; canWait?: boolean } = {},
 ): Promise<boolean> {
   const { membershipId } = membership;
   const previous = context.runtimeStore.getState().pollStates[membershipId];
   // The first poll, and one after a failure, use `timeoutSeconds` 0 to update the badge at once.
-  const timeoutSeconds = previous && !previous.isFailing ? LONG_POLL_SECONDS : 0;
+  const timeoutSeconds = canWait && previous && !previous.isFailing ? LONG_POLL_SECONDS : 0;
   try {
     const hasChanges = await downloadNextPage(context, membership, { timeoutSeconds, signal });
     const lastSuccessAt = context.getNow().toISOString();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { createFolder } from '@/lib/services/folders';
 import { FakeApi } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
 import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
@@ -72,6 +73,23 @@ it('writes nothing while nothing changes', async () => {
   const setMany = jest.spyOn(device.storage, 'setMany');
   await advanceTime(60_000);
   expect(setMany).not.toHaveBeenCalled();
+});
+
+it('with five shared folders, holds long polls for the active one and two others', async () => {
+  const api = new FakeApi();
+  const phone = await createTestPhone(api);
+  for (const name of 'ABCDE') {
+    phone.folderId = (await createFolder(phone.context, name)).id;
+    await phone.shareAndSync();
+  }
+  const { remoteId } = await phone.getMembership();
+
+  await renderApp({ storage: phone.storage, apiAdapter: api.adapter });
+  await advanceTime(1000);
+
+  const longPolls = api.requests.filter(({ query }) => query?.timeoutSeconds > 0);
+  expect(longPolls).toHaveLength(3);
+  expect(JSON.stringify(longPolls)).toContain(remoteId);
 });
 
 it('does not poll in the background', async () => {
