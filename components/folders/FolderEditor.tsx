@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -38,11 +38,19 @@ export function FolderEditor({ title, folder }: FolderEditorProps): ReactElement
     defaultValues: { name: folder?.name ?? '' },
   });
 
+  // An effect runs after the render that turns off the guard for unsaved changes.
+  const isRenaming = folder !== undefined;
+  useEffect(() => {
+    if (!isSuccess) return;
+    if (isRenaming) closeScreen();
+    else router.dismissTo('/');
+  }, [isSuccess, isRenaming]);
+
   const submitForm = handleSubmit(({ name }) => {
     if (isPending) return;
     Keyboard.dismiss();
-    if (folder) renameMutation.mutate({ folderId: folder.id, name }, { onSuccess: closeScreen });
-    else createMutation.mutate(name, { onSuccess: () => router.dismissTo('/') });
+    if (folder) renameMutation.mutate({ folderId: folder.id, name });
+    else createMutation.mutate(name);
   });
 
   return (
