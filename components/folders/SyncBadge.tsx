@@ -42,10 +42,9 @@ function StatusLabel({ label, icon, color, variant }: StatusLabelProps): ReactEl
       <Icon as={icon} color={color} size={14} />
       <Text
         variant="caption"
-        className="shrink"
+        className="shrink text-[13px]"
         numberOfLines={1}
         adjustsFontSizeToFit
-        minimumFontScale={0.75}
         maxFontSizeMultiplier={1.2}
       >
         {label}

@@ -24,6 +24,10 @@ const getTextClasses = cva('text-foreground', {
 
 type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof getTextClasses>;
 
+/**
+ * Inside a fixed height, use a size such as `text-[13px]`, which sets no line height. Android scales
+ * a line height past `maxFontSizeMultiplier`, and iOS cannot shrink it for `adjustsFontSizeToFit`.
+ */
 export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
   const isDisplayVariant = variant === 'figure' || variant === 'wordmark';
   return (

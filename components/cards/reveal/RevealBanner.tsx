@@ -59,6 +59,7 @@ export function RevealBanner({
           {!isSlim && (
             <Text
               variant="overline"
+              className="text-[12px]"
               maxFontSizeMultiplier={maxFontScale}
               style={{ color: foregroundColor }}
             >
@@ -79,14 +80,14 @@ export function RevealBanner({
           <Text
             maxFontSizeMultiplier={maxFontScale}
             numberOfLines={isSlim ? 1 : undefined}
-            className="font-medium text-sm text-white"
+            className="font-medium text-[13px] text-white"
           >
             {isSlim ? `New card · ${content.subtitle}` : content.subtitle}
           </Text>
           {!isCompact && (
             <Text
               maxFontSizeMultiplier={maxFontScale}
-              className="mt-2 font-medium text-xs"
+              className="mt-2 font-medium text-[12px]"
               style={{ color: foregroundColor }}
             >
               {queuedCount > 0 ? `Tap to view · ${queuedCount} more` : 'Tap to view'}

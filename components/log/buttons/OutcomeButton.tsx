@@ -16,9 +16,9 @@ const MAX_FULL_SIZE_LABEL_LENGTH = 13;
 
 function getLabelSizeClass(label: string, isCompact: boolean): string {
   if (label.length > MAX_FULL_SIZE_LABEL_LENGTH) {
-    return isCompact ? 'text-[18px] leading-[20px]' : 'text-[23px] leading-[26px]';
+    return isCompact ? 'text-[18px]' : 'text-[23px]';
   }
-  return isCompact ? 'text-[22px] leading-[24px]' : 'text-[29px] leading-[32px]';
+  return isCompact ? 'text-[22px]' : 'text-[29px]';
 }
 
 interface OutcomeButtonProps {

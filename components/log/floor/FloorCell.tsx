@@ -44,10 +44,7 @@ export function FloorCell({
       />
       <Text
         variant="figure"
-        className={mergeClasses(
-          'text-[20px] leading-[23px]',
-          isRoundOutcome ? 'text-outcome-foreground' : text,
-        )}
+        className={mergeClasses('text-[20px]', isRoundOutcome ? 'text-outcome-foreground' : text)}
       >
         {count}
       </Text>

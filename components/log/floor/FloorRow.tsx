@@ -45,18 +45,13 @@ export function FloorRow({
         onLongPress={onOpenMenu}
         {...accessibilityProps}
       >
-        <Text
-          variant="label"
-          className="leading-[18px]"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text variant="label" className="text-[15px]" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
         {/* One line, so that a longer figure cannot change the row's height under a finger. */}
         <Text
           variant="caption"
-          className="text-xs tracking-tight"
+          className="text-[12px] tracking-tight"
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}

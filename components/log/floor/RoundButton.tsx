@@ -46,7 +46,7 @@ export function RoundButton({ round, onPress }: RoundButtonProps): ReactElement 
         variant="label"
         className={mergeClasses(
           'text-center text-outcome-foreground',
-          isCompact ? 'text-xs' : 'text-sm',
+          isCompact ? 'text-[12px]' : 'text-[13px]',
         )}
         maxFontSizeMultiplier={maxFontScale}
       >

@@ -22,11 +22,7 @@ export function StatusRow({ icon, trailing, className, children }: StatusRowProp
       )}
     >
       {icon}
-      <Text
-        className="flex-1 text-[14px] leading-[17px]"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-      >
+      <Text className="flex-1 text-[14px]" numberOfLines={2} maxFontSizeMultiplier={1.2}>
         {children}
       </Text>
       {trailing}
@@ -36,7 +32,7 @@ export function StatusRow({ icon, trailing, className, children }: StatusRowProp
 
 export function StatusEmphasis({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Text variant="label" className="text-[14px] leading-[17px]" maxFontSizeMultiplier={1.2}>
+    <Text variant="label" className="text-[14px]" maxFontSizeMultiplier={1.2}>
       {children}
     </Text>
   );

@@ -38,7 +38,7 @@ export function TargetTile({ name, hitRate, isActive, ...props }: TargetTileProp
     >
       <Text
         variant="label"
-        className={mergeClasses('min-w-0 flex-1', isCompact && 'text-[14px]', 'leading-[17px]')}
+        className={mergeClasses('min-w-0 flex-1', isCompact ? 'text-[14px]' : 'text-[15px]')}
         maxFontSizeMultiplier={1.5}
       >
         {name}
