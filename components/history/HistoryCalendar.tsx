@@ -5,7 +5,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Card } from '@/components/ui/card';
@@ -46,7 +46,9 @@ export function HistoryCalendar({ sessions }: { sessions: MergedSession[] }): Re
   const listedSessions = daySessions.length > 0 ? daySessions : monthSessions;
 
   function moveMonth(step: 1 | -1): void {
-    setMonth(addMonths(month, step));
+    const nextMonth = addMonths(month, step);
+    AccessibilityInfo.announceForAccessibility(format(nextMonth, 'MMMM yyyy'));
+    setMonth(nextMonth);
     setSelectedDay(null);
   }
 
@@ -63,7 +65,6 @@ export function HistoryCalendar({ sessions }: { sessions: MergedSession[] }): Re
           />
           <Text
             role="heading"
-            aria-live="polite"
             variant="heading"
             className="flex-1 text-center"
             maxFontSizeMultiplier={1.4}

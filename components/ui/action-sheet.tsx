@@ -62,6 +62,8 @@ export function ActionSheet({
           <DialogPrimitive.Overlay className="absolute inset-0 bg-black/60" />
           <Animated.View entering={FadeInDown.duration(200)}>
             <DialogPrimitive.Content
+              // By default it claims every touch, which stops the ScrollView inside it.
+              onStartShouldSetResponder={undefined}
               className="rounded-t-3xl border border-b-0 border-border bg-background"
               style={{ maxHeight, paddingBottom: insets.bottom }}
             >

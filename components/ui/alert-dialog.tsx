@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+
 import { Button } from './button';
 import { FormScrollView } from './form-scroll-view';
 import { KeyboardSafeView } from './keyboard-safe-view';
@@ -42,6 +44,7 @@ export function AlertDialog({
 }: AlertDialogProps): ReactElement | null {
   const hostName = useOverlayHost(open);
   const insets = useSafeAreaInsets();
+  useAnnouncement(error);
   if (!open) return null;
 
   return (

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 import { Button } from './button';
@@ -29,16 +30,12 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', title, message, action }: NoticeProps): ReactElement {
   const { icon, color, classes } = TONES[tone];
+  useAnnouncement(tone === 'info' ? undefined : message);
   return (
     <View className={mergeClasses('flex-row gap-2.5 rounded-[14px] border p-3', classes)}>
       <Icon as={icon} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-        <View
-          accessible
-          role={tone === 'info' ? undefined : 'alert'}
-          aria-live="polite"
-          className="shrink gap-0.5"
-        >
+        <View accessible role={tone === 'info' ? undefined : 'alert'} className="shrink gap-0.5">
           {title !== undefined && <Text variant="label">{title}</Text>}
           <Text className="text-[14px] leading-[20px]">{message}</Text>
         </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
@@ -32,7 +32,8 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Pressable
             key={option.value}
-            role="tab"
+            // VoiceOver has no trait for a tab, and would read the segment as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

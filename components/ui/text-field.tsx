@@ -2,6 +2,7 @@ import { useContext, useRef, useState, type ReactElement, type ReactNode, type R
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
 
@@ -32,6 +33,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<View>(null);
   const focusedFieldRef = useContext(FocusedFieldContext);
+  useAnnouncement(error);
   return (
     <View ref={fieldRef} className="gap-2">
       <View aria-hidden className="flex-row items-center gap-1.5">
@@ -67,7 +69,7 @@ export function TextField({
         {...props}
       />
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" className="text-destructive">
+        <Text role="alert" variant="caption" className="text-destructive">
           {error}
         </Text>
       ) : (
