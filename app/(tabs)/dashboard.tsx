@@ -40,7 +40,7 @@ export default function DashboardRoute(): ReactElement {
             icon={History}
             variant="link"
             size="compact"
-            onPress={() => router.push('/history')}
+            onPress={() => router.navigate('/history')}
           />
         }
       />

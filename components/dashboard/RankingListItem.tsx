@@ -55,7 +55,7 @@ export function RankingListItem({ row, rank }: RankingListItemProps): ReactEleme
         'min-h-11 flex-row items-center gap-2 active:opacity-60',
         isRanked ? 'border-t border-border py-2.5' : 'py-1',
       )}
-      onPress={() => router.push({ pathname: '/season', params: { targetId: target.id } })}
+      onPress={() => router.navigate({ pathname: '/season', params: { targetId: target.id } })}
     >
       {isRanked && (
         <Text variant="figure" className="min-w-4 text-[18px] text-muted-foreground">

@@ -17,7 +17,7 @@ function SeasonLink(): ReactElement {
       role="button"
       aria-label="Season"
       className="min-h-11 flex-row items-center gap-0.5 active:opacity-70"
-      onPress={() => router.push('/season')}
+      onPress={() => router.navigate('/season')}
     >
       <Text variant="label" className="text-accent">
         Season

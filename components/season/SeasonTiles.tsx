@@ -16,7 +16,7 @@ export function SeasonTiles({ season }: { season: Season }): ReactElement {
         <FigureTile
           label="Best session"
           value={formatHitRate(bestSession.hitRate)}
-          onPress={() => router.push(`/session/${bestSession.sessionId}`)}
+          onPress={() => router.navigate(`/session/${bestSession.sessionId}`)}
         />
       )}
       <FigureTile label="Best streak" value={formatNumber(bestStreak)} />

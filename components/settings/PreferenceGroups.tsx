@@ -63,13 +63,13 @@ export function PreferenceGroups(): ReactElement {
           icon={CircleUser}
           label="Display name"
           value={settings.displayName}
-          onPress={() => router.push('/settings/display-name')}
+          onPress={() => router.navigate('/settings/display-name')}
         />
         <ListRow
           icon={Tag}
           label="Outcome labels"
           description={OUTCOMES.map((outcome) => settings.labels[outcome]).join(' · ')}
-          onPress={() => router.push('/settings/outcome-labels')}
+          onPress={() => router.navigate('/settings/outcome-labels')}
         />
       </ListGroup>
 

@@ -23,7 +23,7 @@ const STATEMENTS = [
   {
     icon: Smartphone,
     title: 'Your reps stay on this phone',
-    body: 'Backspot sends nothing until you share or join a folder. Exports, backups and card images go only where you send them.',
+    body: 'Backspot sends nothing until you share or join a folder. Exports, backups and card images go only where you send them. On iPhone, your own iCloud or computer backup includes your Backspot data.',
   },
   {
     icon: Cloud,

@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactElement {
         <PreferenceGroups />
         <ListGroup
           title="Your data"
-          footer="No account, no ads, no tracking. Nothing leaves this phone unless you share it."
+          footer="No account, no ads, no tracking. Backspot sends nothing unless you share it."
         >
           <BackupRows />
           <ExportAllRow />
@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon={ShieldCheck}
             label="Privacy"
-            onPress={() => router.push('/settings/privacy')}
+            onPress={() => router.navigate('/settings/privacy')}
           />
           <ListRow icon={Info} label="Version" value={Constants.expoConfig?.version} />
         </ListGroup>

@@ -81,7 +81,7 @@ export function WelcomeScreen({ isInvited }: WelcomeScreenProps): ReactElement {
               variant="link"
               size="compact"
               className="self-center"
-              onPress={() => router.push('/restore')}
+              onPress={() => router.navigate('/restore')}
             />
           </View>
         )}
