@@ -5,14 +5,14 @@ import type { Rep } from '@/types/rep';
 import type { MergedSession } from '@/types/session';
 
 import { readFolders } from './folderRepository';
-import { earnedCardsKey, getSummaryKey, hitStreakKey } from './keys';
+import { earnedCardsKey, hitStreakKey } from './keys';
 import { readSessionReps } from './repRepository';
-import { readLatestSession, readMergedSessions } from './sessionRepository';
+import { readFolderSummary, readLatestSession, readMergedSessions } from './sessionRepository';
 import type { Transaction } from './Transaction';
 
 export async function readCardProgress(transaction: Transaction): Promise<CardProgress> {
-  const summaryKeys = (await readFolders(transaction)).map(({ id }) => getSummaryKey(id));
-  const summaries = (await transaction.getMany(summaryKeys)).filter((item) => item !== undefined);
+  const folders = await readFolders(transaction);
+  const summaries = await Promise.all(folders.map(({ id }) => readFolderSummary(transaction, id)));
   const counts = sumCounts(summaries.map((summary) => summary.ownCounts));
   return {
     counters: {

@@ -8,7 +8,7 @@ import { queryKeys } from '@/lib/queryKeys';
 import { getPollRetryDelayMs } from '@/lib/sync/backoff';
 import type { SyncContext } from '@/lib/sync/context';
 import { pollChanges } from '@/lib/sync/download';
-import { listMemberships } from '@/lib/sync/membership';
+import { listMemberships, type Membership } from '@/lib/sync/membership';
 
 /** react-query treats an interval of 0 as none. */
 const ACTIVE_POLL_INTERVAL_MS = 1;
