@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { outcomeCountsSchema } from './outcome';
 import { idSchema, timestampSchema } from './primitives';
+import { modeSchema } from './profile';
 import { folderSharingSchema } from './sync';
 
 export const folderSchema = z.object({
@@ -10,6 +11,8 @@ export const folderSchema = z.object({
   createdAt: timestampSchema,
   /** Null for a private folder. */
   sharing: folderSharingSchema.nullable(),
+  /** Keeps the folder's mode after sharing ends, until the user next chooses a mode. */
+  lastSharedMode: modeSchema.optional(),
 });
 export type Folder = z.infer<typeof folderSchema>;
 

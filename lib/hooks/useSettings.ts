@@ -28,5 +28,5 @@ export function useActiveFolder(): Folder {
 /** A shared folder keeps the mode that it was shared in; a private one follows the profile. */
 export function useActiveMode(): Mode {
   const { profile, activeFolder } = useProfileState();
-  return activeFolder.sharing?.mode ?? profile.mode;
+  return activeFolder.sharing?.mode ?? activeFolder.lastSharedMode ?? profile.mode;
 }

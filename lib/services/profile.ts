@@ -1,4 +1,4 @@
-import { readFolder, readFolders } from '@/lib/storage/folderRepository';
+import { readFolder, readFolders, writeFolder } from '@/lib/storage/folderRepository';
 import { DATA_PREFIX, profileKey } from '@/lib/storage/keys';
 import { patchProfile } from '@/lib/storage/profileRepository';
 import { enqueueChanges } from '@/lib/storage/syncQueue';
@@ -61,6 +61,11 @@ export function updateProfile(
       validChanges.displayName = displayName;
       for (const folder of await readFolders(transaction)) {
         await enqueueChanges(transaction, folder, [{ kind: 'displayName', displayName }]);
+      }
+    }
+    if (changes.mode) {
+      for (const { lastSharedMode, ...folder } of await readFolders(transaction)) {
+        if (lastSharedMode) await writeFolder(transaction, folder);
       }
     }
     await patchProfile(transaction, validChanges);

@@ -88,8 +88,8 @@ export async function startMembership(
 /** Makes `folder` private. Its records stay; its queues, cursor and members are deleted. */
 export async function endMembership(transaction: Transaction, folder: Folder): Promise<void> {
   if (!folder.sharing) return;
-  const { remoteId } = folder.sharing;
-  await writeFolder(transaction, { ...folder, sharing: null });
+  const { remoteId, mode } = folder.sharing;
+  await writeFolder(transaction, { ...folder, sharing: null, lastSharedMode: mode });
   await transaction.deletePrefix(getSyncPrefix({ folderId: folder.id, remoteId }));
 }
 

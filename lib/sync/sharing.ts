@@ -9,13 +9,13 @@ import type { Member } from '@/types/sync';
 import { assertSharingAvailable, type SyncContext } from './context';
 import { endMembership, runIfShared, startMembership } from './membership';
 
-/** Makes a private folder shared, in the profile's current mode. It needs no connection. */
+/** Makes a private folder shared, in its current mode. It needs no connection. */
 export function shareFolder(context: SyncContext, folderId: string): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     assertSharingAvailable(context);
     const folder = await readFolder(transaction, folderId);
     if (folder.sharing) return;
-    const { mode } = await readProfile(transaction);
+    const mode = folder.lastSharedMode ?? (await readProfile(transaction)).mode;
     const sharing = { remoteId: context.createUuid(), mode, isOwner: true, memberId: null };
     await startMembership(context, transaction, { ...folder, sharing });
   });

@@ -41,7 +41,7 @@ export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): Rea
         <ListRow
           icon={FolderIcon}
           label="The folder’s name and mode"
-          description={`It stays in ${mode} mode for everyone.`}
+          description={`It stays in ${folder.lastSharedMode ?? mode} mode for everyone.`}
         />
         <ListRow icon={ListChecks} label="Skills and groups" description="With their notes." />
         <ListRow
