@@ -14,8 +14,8 @@ export type GroupExclusion = z.infer<typeof groupExclusionSchema>;
 export const logSelectionSchema = z.object({
   activeSkillId: idSchema.nullable(),
   activeGroupId: idSchema.nullable(),
-  /** Stored as `skillId` on each group rep. */
-  skillTagId: idSchema.nullable(),
+  /** Stored as `skillId` on each group rep. Absent until the user chooses; null is "No skill". */
+  skillTagId: idSchema.nullish(),
   exclusions: z.array(groupExclusionSchema),
 });
 export type LogSelection = z.infer<typeof logSelectionSchema>;

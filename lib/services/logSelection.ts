@@ -9,7 +9,6 @@ import type { ServiceContext } from './context';
 const EMPTY_SELECTION: LogSelection = {
   activeSkillId: null,
   activeGroupId: null,
-  skillTagId: null,
   exclusions: [],
 };
 

@@ -55,16 +55,21 @@ export function useLogState(snapshot: LogSnapshot): LogState {
     previousSessionEndsAt,
   );
 
+  const reps = openSession ? snapshot.reps : [];
+  // A co-logger's untagged misses would inflate the tagged skill's hit rate, so a phone follows the
+  // other phones' tag until it has chosen its own.
+  const { skillTagId = reps.findLast((rep) => !rep.isOwnRep)?.skillId } = selection;
+
   return {
     kind,
     allTargets: snapshot.targets,
     listedTargets,
     activeTarget: listedTargets.find(({ id }) => id === activeTargetId) ?? listedTargets[0] ?? null,
     taggableSkills,
-    skillTag: taggableSkills.find(({ id }) => id === selection.skillTagId) ?? null,
+    skillTag: taggableSkills.find(({ id }) => id === skillTagId) ?? null,
     openSession,
     previousSessionEndsAt,
-    reps: openSession ? snapshot.reps : [],
+    reps,
     exclusions,
     excludedGroupIds: getExcludedGroupIds(exclusions),
   };
