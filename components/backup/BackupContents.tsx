@@ -28,9 +28,12 @@ export function BackupContents({ summary }: { summary: BackupSummary }): ReactEl
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <FigureTile label="Reps" value={formatNumber(repCount)} />
-        <FigureTile label="Folders" value={formatNumber(folders.length)} />
-        <FigureTile label="Cards" value={formatNumber(cardCount)} />
+        <FigureTile label={repCount === 1 ? 'Rep' : 'Reps'} value={formatNumber(repCount)} />
+        <FigureTile
+          label={folders.length === 1 ? 'Folder' : 'Folders'}
+          value={formatNumber(folders.length)}
+        />
+        <FigureTile label={cardCount === 1 ? 'Card' : 'Cards'} value={formatNumber(cardCount)} />
       </View>
       <ListGroup footer={hasProfile ? MERGE_NOTE : FIRST_LAUNCH_NOTE}>
         {folders.map((folder) => (

@@ -42,7 +42,11 @@ export function LogContent({ snapshot }: { snapshot: LogSnapshot }): ReactElemen
       <OutcomeFlash />
       {/* A card reveal stays inside this view, which holds no outcome button, cell or Undo. */}
       <View className={isFloorView ? undefined : 'flex-1'}>
-        <LogTitleBar viewSwitch={hasGroups && <FloorViewSwitch />} />
+        <LogTitleBar
+          viewSwitch={
+            hasGroups && <FloorViewSwitch showsLabel={isButtonView && !state.openSession} />
+          }
+        />
         {activeTarget === null && <NoTargetsState state={state} />}
         {isButtonView && (
           <TargetGrid state={state} actions={targetActions} onOpenMenu={setMenuTargetId} />

@@ -6,18 +6,18 @@ import { Pressable, View } from 'react-native';
 import { SyncBadge } from '@/components/folders/SyncBadge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useHasSharingEnded } from '@/lib/hooks/folders/useHasSharingEnded';
 import { useNow } from '@/lib/hooks/useNow';
 import { useActiveFolder } from '@/lib/hooks/useSettings';
 import { useCurrentSession } from '@/lib/hooks/useStoredData';
 import { isSessionOpen } from '@/lib/sessions/mergeSessions';
 import { formatElapsedTime } from '@/lib/text/format';
-import type { Folder } from '@/types/folder';
 
 import { EndSessionControl } from './EndSessionControl';
 
-/** In a shared folder the caption continues the text of the sync badge. */
-function formatSessionCaption(elapsedTime: string | null, { sharing }: Folder): string | null {
-  if (sharing) return elapsedTime && `· ${elapsedTime}`;
+/** The caption continues the text of the sync badge, if there is one. */
+function formatSessionCaption(elapsedTime: string | null, hasBadge: boolean): string | null {
+  if (hasBadge) return elapsedTime && `· ${elapsedTime}`;
   return elapsedTime ? `Session · ${elapsedTime}` : 'No session open';
 }
 
@@ -25,6 +25,7 @@ function formatSessionCaption(elapsedTime: string | null, { sharing }: Folder): 
 export function LogTitleBar({ viewSwitch }: { viewSwitch?: ReactNode }): ReactElement {
   const folder = useActiveFolder();
   const now = useNow();
+  const hasBadge = useHasSharingEnded(folder.id) || folder.sharing !== null;
   const { data: session, isSuccess } = useCurrentSession(folder.id);
   const openSession = session && isSessionOpen(session, now) ? session : null;
   const elapsedTime = openSession && formatElapsedTime(openSession.startedAt, now);
@@ -50,14 +51,14 @@ export function LogTitleBar({ viewSwitch }: { viewSwitch?: ReactNode }): ReactEl
           {isSuccess && (
             <View className="pointer-events-none flex-1">
               <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {formatSessionCaption(elapsedTime, folder)}
+                {formatSessionCaption(elapsedTime, hasBadge)}
               </Text>
             </View>
           )}
         </View>
       </View>
       {viewSwitch}
-      <EndSessionControl hasOpenSession={openSession !== null} />
+      {openSession && <EndSessionControl session={openSession} />}
     </View>
   );
 }

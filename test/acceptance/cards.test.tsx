@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryReveal, renderWithReps } from '@/test/support/cardScreens';
-import { pressTab } from '@/test/support/interactions';
-import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl, pressTab } from '@/test/support/interactions';
+import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
 
 test('check 1: the first rep is counted and reveals a Common card', async () => {
   await renderWithReps('/');
@@ -36,12 +36,12 @@ test('check 6: the first major fall earns a Dubious card', async () => {
 test('check 11: without photo access, Save explains and Copy still works', async () => {
   const { device } = await renderWithReps('/cards', { hit: 1 });
   device.hasPhotoPermission = false;
-  await pressButton(/^First Rep/);
+  await pressControl(/^First Rep/);
 
-  await pressButton('Save to photos');
+  await pressControl('Save to photos');
   expect(screen.getByText(/allow Backspot to add photos/)).toBeOnTheScreen();
 
-  await pressButton('Not now');
-  await pressButton('Copy image');
+  await pressControl('Not now');
+  await pressControl('Copy image');
   expect(device.clipboard).toEqual({ imageUri: device.capturedImages.at(-1).uri });
 });

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 describe('acceptance check 7: the hit label is renamed to "Stuck"', () => {
@@ -10,9 +11,9 @@ describe('acceptance check 7: the hit label is renamed to "Stuck"', () => {
     const { storage, addTarget } = await createTestServices();
     await addTarget('Lib');
     const { device } = await renderApp({ storage, route: '/settings' });
-    await pressButton('Outcome labels');
+    await pressControl('Outcome labels');
     fireEvent.changeText(screen.getByDisplayValue('Hit'), 'Stuck');
-    await pressButton('Save');
+    await pressControl('Save');
     fireEvent.press(screen.getByLabelText('Log tab'));
     await advanceTime();
     return device;
@@ -28,7 +29,7 @@ describe('acceptance check 7: the hit label is renamed to "Stuck"', () => {
     await tapOutcome('Stuck');
     fireEvent.press(screen.getByLabelText('Dashboard tab'));
     await advanceTime();
-    await pressButton('Export CSV');
+    await pressControl('Export CSV');
 
     const csv = Papa.parse(device.sharedFiles[0]!.text!, { header: true, skipEmptyLines: true });
     expect(csv.data).toMatchObject([{ outcome: 'hit', label: 'Stuck' }]);

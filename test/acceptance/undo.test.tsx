@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/support/createTestServices';
-import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 describe('acceptance check 2: undoing a bobble after 3 hits', () => {
@@ -12,7 +13,7 @@ describe('acceptance check 2: undoing a bobble after 3 hits', () => {
 
     await tapOutcome('Bobble');
     await advanceTime(7000);
-    await pressButton('Undo');
+    await pressControl('Undo');
   });
 
   it('shows 3 reps and 100% for the skill', () => {

@@ -58,9 +58,29 @@ test('dragging a skill changes the stored order', async ({ page }) => {
   await page.mouse.up();
   // Writes run in order, so the new order is stored by the time the session has ended.
   await getButton(page, 'End session').click();
-  await expect(page.getByText('Session ended')).toBeVisible();
+  await getButton(page, 'End and see recap').click();
+  await expect(page.getByText('Practice recap')).toBeVisible();
   await page.reload();
 
   const tiles = page.getByRole('button', { name: /^(Extension|Lib|Heel stretch)$/ });
   await expect(tiles).toContainText(['Heel stretch', 'Extension', 'Lib']);
+});
+
+test('a double tap on a dialog button logs no rep', async ({ page }) => {
+  await page.goto(createPreviewPath('/', { sample: 'one-rep' }));
+  await getButton(page, 'End session').click();
+  await getButton(page, 'Not yet').hover();
+  // Stopped timers keep the two taps within any double-tap interval on a slow machine.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await expect(getButton(page, 'Not yet')).toBeHidden();
+  }
+  await page.clock.resume();
+  await tapOutcome(page, 'Bobble');
+
+  await expect(page.getByLabel('Lib this session: 2 reps, 1 hit')).toBeVisible();
 });

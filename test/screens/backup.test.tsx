@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBackupText, createSeededServices } from '@/test/support/backups';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { MemoryStorage } from '@/test/support/MemoryStorage';
 import { readRawReps } from '@/test/support/recount';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
@@ -20,7 +20,7 @@ beforeAll(async () => {
 });
 
 async function runTask(buttonName: string) {
-  await pressButton(buttonName);
+  await pressControl(buttonName);
   await advanceTime(TASK_DURATION_MS);
 }
 
@@ -29,7 +29,7 @@ async function pickFile(text: string, storage?: MemoryStorage) {
   storage ??= (await createTestServices()).storage;
   const { device } = await renderApp({ storage, route: '/settings' });
   device.setPickedFile('backup.jsonl', text);
-  await pressButton('Restore a backup');
+  await pressControl('Restore a backup');
   await runTask('Choose a file');
   return device;
 }
@@ -112,7 +112,7 @@ describe('a restore', () => {
     const { storage } = await pickFile(backupText);
     storage.readDelay = new Promise(() => {});
     await runTask('Restore');
-    await pressButton('Close');
+    await pressControl('Close');
     expect(screen.getByRole('progressbar', { name: 'Restoring' })).toBeOnTheScreen();
   });
 });

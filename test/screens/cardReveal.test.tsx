@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { queryReveal, renderWithReps } from '@/test/support/cardScreens';
-import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime } from '@/test/support/renderApp';
 
 const REVEAL_DURATION_MS = 5000;
@@ -22,9 +23,16 @@ test('a hidden dubious card is not revealed', async () => {
 test('undoing a mis-tapped bobble lets the streak go on to its card', async () => {
   await renderWithReps('/', { hit: 4 });
   await tapOutcome('Bobble');
-  await pressButton('Undo');
+  await pressControl('Undo');
   await tapOutcome('Hit');
   expect(queryReveal('High Five')).toBeOnTheScreen();
+});
+
+test('an undone tap is not celebrated', async () => {
+  await renderWithReps('/', { hit: 1 });
+  await tapOutcome('Major fall');
+  await pressControl('Undo');
+  expect(queryReveal()).toBeNull();
 });
 
 describe('with one new card', () => {
@@ -44,12 +52,12 @@ describe('with one new card', () => {
   });
 
   test('its button dismisses it at once', async () => {
-    await pressButton('Dismiss new card');
+    await pressControl('Dismiss new card');
     expect(queryReveal()).toBeNull();
   });
 
   test('tapping it opens the card', async () => {
-    await pressButton(/^New card/);
+    await pressControl(/^New card/);
     expect(screen.getByRole('img', { name: /^First Rep, Common card/ })).toBeOnTheScreen();
   });
 
@@ -85,9 +93,9 @@ describe('with two cards from one rep', () => {
   });
 
   test('the second waits while the first is open', async () => {
-    await pressButton(/^New card/);
+    await pressControl(/^New card/);
     await advanceTime(2 * REVEAL_DURATION_MS);
-    await pressButton('Close');
+    await pressControl('Close');
     expect(queryReveal('Gravity Wins')).toBeOnTheScreen();
   });
 });

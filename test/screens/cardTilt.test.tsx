@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { renderWithReps } from '@/test/support/cardScreens';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { advanceTime } from '@/test/support/renderApp';
 
 let mockIsMotionReduced = false;
@@ -18,7 +18,7 @@ jest.mock('react-native-reanimated/mock', () => ({
 async function openCard({ isMotionReduced = false } = {}) {
   mockIsMotionReduced = isMotionReduced;
   const { device } = await renderWithReps('/cards', { hit: 1 });
-  await pressButton(/^First Rep/);
+  await pressControl(/^First Rep/);
   return device;
 }
 
@@ -30,7 +30,7 @@ test('the grid does not start the sensor', async () => {
 test('the sensor runs from opening a card until closing it', async () => {
   const device = await openCard();
   expect(device.tiltListeners.size).toBe(1);
-  await pressButton('Close');
+  await pressControl('Close');
   expect(device.tiltListeners.size).toBe(0);
 });
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderWithReps } from '@/test/support/cardScreens';
-import { pressTab } from '@/test/support/interactions';
-import { pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl, pressTab } from '@/test/support/interactions';
+import { tapOutcome } from '@/test/support/logScreen';
 import { DEFAULT_LABELS } from '@/types/profile';
 
 describe('milestones', () => {
   test('the empty state leads to Log', async () => {
     await renderWithReps('/cards');
-    await pressButton('Log a rep');
+    await pressControl('Log a rep');
     expect(screen).toHavePathname('/');
   });
 
@@ -24,7 +24,7 @@ describe('milestones', () => {
 
   test('a locked card opens without export actions', async () => {
     await renderWithReps('/cards', { hit: 7 });
-    await pressButton(/^10 hits, locked/);
+    await pressControl(/^10 hits, locked/);
     expect(screen.getByText('Common · Locked')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Share')).toBeNull();
   });
@@ -43,7 +43,7 @@ describe('milestones', () => {
   test('a card stays earned after its rep is undone', async () => {
     await renderWithReps('/');
     await tapOutcome('Hit');
-    await pressButton('Undo');
+    await pressControl('Undo');
     await pressTab('Cards tab');
     expect(screen.getByLabelText(/^First Rep, Common card/)).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('milestones', () => {
     const getMany = jest.spyOn(device.storage, 'getMany').mockRejectedValue(new Error('I/O error'));
     await pressTab('Cards tab');
     getMany.mockRestore();
-    await pressButton('Try again');
+    await pressControl('Try again');
     expect(screen.getByLabelText(/^First Rep, Common card/)).toBeOnTheScreen();
   });
 });
@@ -70,7 +70,7 @@ describe('stat cards', () => {
   test.each(['Season', 'Skill', 'Session'])('the %s card opens with its figures', async (kind) => {
     await renderWithReps('/cards', { hit: 3, bobble: 1 });
     await pressTab('Stat cards');
-    await pressButton(new RegExp(`${kind} card`));
+    await pressControl(new RegExp(`${kind} card`));
     const expectedName = new RegExp(`${kind} card, .*75% hit rate, Hit 3, Bobble 1, .*4 reps`);
     expect(screen.getByRole('img', { name: expectedName })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFolder } from '@/lib/services/folders';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { buildSessionRecords, storeRecords } from '@/test/support/storeRecords';
 
@@ -22,26 +22,26 @@ function listFolderCells(csv = '') {
 it('shows "Nothing to export" when there are no reps', async () => {
   const { storage } = await createTestServices();
   await renderApp({ storage, route: '/settings' });
-  await pressButton('Export all data');
+  await pressControl('Export all data');
   expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
 });
 
 it('exports only the active folder from the Dashboard', async () => {
   const { device } = await renderTwoFolders('/dashboard');
-  await pressButton('Export CSV');
+  await pressControl('Export CSV');
   expect(listFolderCells(device.sharedFiles[0]?.text)).toEqual(['Camp']);
 });
 
 it('exports every folder from Settings', async () => {
   const { device } = await renderTwoFolders('/settings');
-  await pressButton('Export all data');
+  await pressControl('Export all data');
   expect(listFolderCells(device.sharedFiles[0]?.text)).toEqual(['Camp', 'My Practice']);
 });
 
 it('shows progress in place of the button until the export ends', async () => {
   const { device } = await renderTwoFolders('/settings');
   device.shareFile = () => new Promise(() => {});
-  await pressButton('Export all data');
+  await pressControl('Export all data');
 
   expect(screen.getByRole('progressbar', { name: 'Export all data' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Export all data' })).toBeNull();
@@ -50,14 +50,14 @@ it('shows progress in place of the button until the export ends', async () => {
 it('opens no second share sheet while one is open', async () => {
   const { device } = await renderTwoFolders('/settings');
   device.shareFile = jest.fn(() => new Promise(() => {}));
-  await pressButton('Export all data');
-  await pressButton('Back up');
+  await pressControl('Export all data');
+  await pressControl('Back up');
   expect(device.shareFile).toHaveBeenCalledTimes(1);
 });
 
 it('reports a file that cannot be written', async () => {
   const { device } = await renderTwoFolders('/settings');
   device.createTextFile = () => Promise.reject(new Error('ENOSPC'));
-  await pressButton('Export all data');
+  await pressControl('Export all data');
   expect(screen.getByText(/Couldn’t write the file/)).toBeOnTheScreen();
 });

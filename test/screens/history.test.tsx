@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSessionKey } from '@/lib/storage/keys';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const JANUARY_7 = 'Thu, Jan 7, 6:00 PM, 40 min, 4 reps, 75% hit rate';
@@ -47,7 +47,7 @@ describe('the list', () => {
   it('opens a pressed session', async () => {
     const { storage, latestSessionId } = await seedThreeSessions();
     await renderApp({ storage, route: '/history' });
-    await pressButton(JANUARY_7);
+    await pressControl(JANUARY_7);
     expect(screen).toHavePathname(`/session/${latestSessionId}`);
   });
 
@@ -74,31 +74,31 @@ describe('the calendar', () => {
   });
 
   it('lists only the sessions of a selected day', async () => {
-    await pressButton(/^5 January/);
+    await pressControl(/^5 January/);
     expect(listSessionLabels()).toEqual([JANUARY_5]);
   });
 
   it('lists the whole month again when the selected day is pressed twice', async () => {
-    await pressButton(/^5 January/);
-    await pressButton(/^5 January/);
+    await pressControl(/^5 January/);
+    await pressControl(/^5 January/);
     expect(listSessionLabels()).toEqual([JANUARY_7, JANUARY_5]);
   });
 
   it('lists the sessions of the previous month', async () => {
-    await pressButton('Previous month');
+    await pressControl('Previous month');
     expect(listSessionLabels()).toEqual([DECEMBER_30]);
   });
 
   it('stops at the month of the first session', async () => {
-    await pressButton('Previous month');
+    await pressControl('Previous month');
     expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
   });
 });
 
 it('leads to Log from the empty state', async () => {
   await renderApp({ storage: (await createTestServices()).storage, route: '/dashboard' });
-  await pressButton('History');
-  await pressButton('Log a rep');
+  await pressControl('History');
+  await pressControl('Log a rep');
   expect(screen).toHavePathname('/');
 });
 
@@ -110,7 +110,7 @@ it('loads on retry after a read has failed', async () => {
   await renderApp({ storage, route: '/history' });
 
   storage.values.set(keyName, storedJson);
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(listSessionLabels()).toHaveLength(3);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { readRawReps } from '@/test/support/recount';
 import { renderApp } from '@/test/support/renderApp';
 import { buildSessionRecords, markFolderShared, storeRecords } from '@/test/support/storeRecords';
@@ -60,7 +60,7 @@ describe('figures', () => {
 
   it('links to the stat card of the session', async () => {
     const { sessionIds } = await renderSession(['hit']);
-    await pressButton('Share as a card');
+    await pressControl('Share as a card');
     expect(screen).toHavePathnameWithParams(`/stat-card?kind=session&sessionId=${sessionIds[0]}`);
   });
 });
@@ -81,30 +81,30 @@ describe('the recap', () => {
 describe('deleting a rep', () => {
   it('updates the figures once it is confirmed', async () => {
     await renderSession(['hit', 'bobble', 'hit']);
-    await pressButton(/^Delete Bobble/);
-    await pressButton('Delete rep');
+    await pressControl(/^Delete Bobble/);
+    await pressControl('Delete rep');
     expect(screen.getByText('2 hits in 2 reps')).toBeOnTheScreen();
   });
 
   it('keeps the rep when it is cancelled', async () => {
     const { storage } = await renderSession(['bobble']);
-    await pressButton(/^Delete Bobble/);
-    await pressButton('Cancel');
+    await pressControl(/^Delete Bobble/);
+    await pressControl('Cancel');
     expect(readRawReps(storage)).toMatchObject([{ deleted: false }]);
   });
 
   it('shows a failed write in the dialog', async () => {
     const { storage } = await renderSession(['bobble']);
     storage.isFull = true;
-    await pressButton(/^Delete Bobble/);
-    await pressButton('Delete rep');
+    await pressControl(/^Delete Bobble/);
+    await pressControl('Delete rep');
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   });
 
   it('shows that the session is gone after its only rep', async () => {
     await renderSession(['bobble']);
-    await pressButton(/^Delete Bobble/);
-    await pressButton('Delete rep');
+    await pressControl(/^Delete Bobble/);
+    await pressControl('Delete rep');
     expect(screen.getByText('This session isn’t here anymore')).toBeOnTheScreen();
   });
 
@@ -132,8 +132,8 @@ describe('a session with two parts', () => {
   it('stays open when the part in the route loses its last rep', async () => {
     const { storage, routes } = await seedTwoParts();
     await renderApp({ storage, route: routes[0] });
-    await pressButton(/^Delete Hit/);
-    await pressButton('Delete rep');
+    await pressControl(/^Delete Hit/);
+    await pressControl('Delete rep');
     expect(screen.getByText('0 hits in 1 rep')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { buildRep } from '@/test/support/builders';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { buildSessionRecords, storeRecords } from '@/test/support/storeRecords';
 
@@ -51,12 +51,12 @@ describe('a tape of three reps by two loggers', () => {
 
   it('selects the following rep with the next control', async () => {
     fireEvent.press(screen.getAllByTestId('tape-tick')[0]!);
-    await pressButton('Next rep');
+    await pressControl('Next rep');
     expect(screen.getByText('Major fall · Back left')).toBeOnTheScreen();
   });
 
   it('announces the rep that the previous control selects', async () => {
-    await pressButton('Previous rep');
+    await pressControl('Previous rep');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Major fall · Back left, 6:05 PM · logged by Dana',
     );

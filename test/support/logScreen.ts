@@ -1,11 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from './interactions';
 import { advanceTime } from './renderApp';
-
-export function pressButton(name: string | RegExp) {
-  return pressControl(name, 'button');
-}
 
 /** Taps an outcome button (`'Hit'`), a floor cell (`'Hit, Center'`) or the large button. */
 export async function tapOutcome(label: string, tapCount = 1) {

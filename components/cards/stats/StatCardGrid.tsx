@@ -37,7 +37,7 @@ export function StatCardGrid(): ReactElement {
   return (
     <>
       <Text variant="caption">
-        Live figures from {folder.name}. The higher the hit rate, the rarer the foil.
+        Live figures from {folder.name}. From 5 reps, a higher hit rate earns a rarer foil.
       </Text>
       {seasonCards.length > 0 && (
         <TileGrid title={`${seasonName} season`}>{seasonCards.map(renderTile)}</TileGrid>

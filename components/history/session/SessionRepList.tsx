@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { Text } from '@/components/ui/text';
 import { describeRep } from '@/lib/history/describeRep';
 import type { SessionDetails } from '@/lib/hooks/history/useSessionDetails';
 import { useActiveFolder, useSettings } from '@/lib/hooks/useSettings';
@@ -27,6 +28,13 @@ export function SessionRepList({ reps, targets, header }: SessionRepListProps): 
         // Anchoring to the first row would scroll the header away as synced reps arrive above it.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          reps.every((rep) => canDeleteRep(folder, rep)) ? null : (
+            <Text variant="caption" className="px-4 pb-4">
+              Only the person who shared this folder can delete the other reps.
+            </Text>
+          )
+        }
         renderItem={({ item: rep, index }) => (
           <RepRow
             outcome={rep.outcome}

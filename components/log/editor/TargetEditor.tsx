@@ -20,7 +20,7 @@ import { suggestNames } from './suggestNames';
 
 const PLACEHOLDERS = {
   skill: { name: 'Stunt name', note: 'A cue to remember' },
-  group: { name: 'Flyer or spot', note: 'Who flies, bases and backspots' },
+  group: { name: 'Flyer’s name or floor position', note: 'Who flies, bases and backspots' },
 };
 
 function getTitle(kind: TargetKind, target?: Target): string {
@@ -41,6 +41,7 @@ export function TargetEditor({ kind, target, targets }: TargetEditorProps): Reac
   const {
     mutate: saveTarget,
     isPending,
+    isSuccess: hasAddedTarget,
     error,
   } = useSaveTarget({ kind, targetId: target?.id }, showError);
   const [isFinished, setIsFinished] = useState(false);
@@ -63,7 +64,8 @@ export function TargetEditor({ kind, target, targets }: TargetEditorProps): Reac
   }
 
   function saveAndClose(): void {
-    submitForm(() => setIsFinished(true));
+    if (hasAddedTarget && !formState.isDirty) setIsFinished(true);
+    else submitForm(() => setIsFinished(true));
   }
 
   function saveAndClear(): void {

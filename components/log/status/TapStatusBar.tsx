@@ -1,15 +1,13 @@
-import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Icon } from '@/components/ui/icon';
 import { useLatestTap } from '@/lib/hooks/log/useLatestTap';
 import type { LogState } from '@/lib/hooks/log/useLogState';
 import { useLogStores } from '@/lib/hooks/log/useLogStores';
 import type { TapActions } from '@/lib/hooks/log/useTapActions';
 
 import { LastRepBar } from './LastRepBar';
-import { StatusRow } from './StatusRow';
+import { NoSessionBar } from './NoSessionBar';
 import { UndoBar } from './UndoBar';
 import { UnsavedTapsBar } from './UnsavedTapsBar';
 
@@ -42,12 +40,5 @@ export function TapStatusBar({ state, actions }: TapStatusBarProps): ReactElemen
   if (openSession && lastRep) {
     return <LastRepBar rep={lastRep} sessionId={openSession.id} targets={allTargets} />;
   }
-  return (
-    <StatusRow
-      className="border border-border"
-      icon={<Icon as={Pointer} color="accent" size={18} />}
-    >
-      Your first tap starts the session
-    </StatusRow>
-  );
+  return <NoSessionBar />;
 }

@@ -67,9 +67,17 @@ defineScenarios([
     steps: (page) => tapOutcome(page, 'Hit', 2),
   },
   {
-    name: 'log-session-ended',
+    name: 'log-end-session',
     ...athlete,
     steps: (page) => getButton(page, 'End session').click(),
+  },
+  {
+    ...athlete,
+    name: 'log-session-ended',
+    steps: async (page) => {
+      for (const name of ['End session', 'End and see recap', 'Back'])
+        await getButton(page, name).click();
+    },
   },
   { name: 'log-menu', ...coach, steps: (page) => openMenu(page, 'Center') },
   { name: 'log-delete', ...athlete, steps: (page) => runMenuAction(page, 'Lib', 'Delete') },

@@ -2,18 +2,17 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useActiveFolder } from '@/lib/hooks/useSettings';
-import { endSession, getCurrentSession } from '@/lib/services/sessions';
-import type { MergedSession } from '@/types/session';
+import { endSession } from '@/lib/services/sessions';
 
 import { useLogStores } from './useLogStores';
 
-/** Ends the open session and returns it. The session stays open while a tap cannot be saved. */
-export function useEndSession(): UseMutationResult<MergedSession | null, Error, void> {
+/** Ends the open session and calls `onEnded`. The session stays open while a tap cannot be saved. */
+export function useEndSession(onEnded: () => void): UseMutationResult<void, Error, void> {
   const folderId = useActiveFolder().id;
   const { tapStore } = useLogStores();
   return useServiceMutation(async (services) => {
     await tapStore.getState().saveTaps();
     await endSession(services, folderId);
-    return getCurrentSession(services, folderId);
+    onEnded();
   });
 }

@@ -6,7 +6,7 @@ import { useActiveFolder, useSettings } from '@/lib/hooks/useSettings';
 import { formatTapSubject } from '@/lib/rounds/tapSubject';
 import { logRemainingHits } from '@/lib/services/logRemainingHits';
 import { logReps, type LogRepsResult } from '@/lib/services/logReps';
-import { enqueueCardReveals } from '@/stores/cardRevealStore';
+import { clearCardReveals, enqueueCardReveals } from '@/stores/cardRevealStore';
 import type { Outcome } from '@/types/outcome';
 import type { Rep } from '@/types/rep';
 
@@ -66,6 +66,7 @@ export function useTapActions(
 
     undoLatestTap() {
       device.playHaptic('selection');
+      clearCardReveals();
       tapStore
         .getState()
         .undoLatestTap()

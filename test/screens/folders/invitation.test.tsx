@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { FakeApi } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 
 import { renderPhone, renderSharing, runExternalEvent } from './support';
 
@@ -16,7 +16,7 @@ async function renderPrivateFolder({ isOnline = true } = {}) {
   const phone = await createTestPhone(api, { displayName: 'Dana', mode: 'coach' });
   await phone.logOutcomes(['hit', 'bobble']);
   const { device } = await renderPhone(phone, api, '/folders', { isOnline });
-  await pressButton('Make shared');
+  await pressControl('Make shared');
   return { api, device };
 }
 
@@ -39,14 +39,14 @@ describe('Make shared', () => {
   it('uploads the existing reps after the confirmation', async () => {
     const { api } = await renderPrivateFolder();
 
-    await pressButton('Make shared');
+    await pressControl('Make shared');
 
     expect(api.countReps()).toBe(2);
   });
 
   it('shows the code after the first connection', async () => {
     const { device } = await renderPrivateFolder({ isOnline: false });
-    await pressButton('Make shared');
+    await pressControl('Make shared');
     expect(screen.getByText('Your code is on its way')).toBeOnTheScreen();
 
     await runExternalEvent(() => device.setOnline(true));
@@ -60,7 +60,7 @@ describe('invitation', () => {
     const { api, owner } = await createSharedFolder();
     const { device } = await renderSharing(owner, api);
 
-    await pressButton('Copy code');
+    await pressControl('Copy code');
 
     expect(device.clipboard).toEqual({ text: 'GYM001' });
   });
@@ -69,7 +69,7 @@ describe('invitation', () => {
     const { api, owner } = await createSharedFolder();
     const { device } = await renderSharing(owner, api);
 
-    await pressButton('Share invite');
+    await pressControl('Share invite');
 
     expect(device.sharedTexts).toEqual([expect.stringContaining('backspot://join?code=GYM001')]);
   });
@@ -87,7 +87,7 @@ describe('invitation', () => {
     await renderPhone(owner, api, '/folders');
     jest.setSystemTime(addDays(new Date(), 5));
 
-    await pressButton('Invite');
+    await pressControl('Invite');
 
     const expectedDay = format(addDays(new Date(), 7), 'EEE, MMM d');
     expect(screen.getByText(new RegExp(`^Expires ${expectedDay} at `))).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('invitation', () => {
     await renderPhone(owner, api, '/folders', { isOnline: false });
     jest.setSystemTime(addDays(new Date(), 8));
 
-    await pressButton('Invite');
+    await pressControl('Invite');
 
     expect(screen.getByText('Your code has expired')).toBeOnTheScreen();
     expect(screen.queryByLabelText(FIRST_CODE_LABEL)).not.toBeOnTheScreen();
@@ -129,8 +129,8 @@ describe('Replace the code', () => {
     const { api, owner } = await createSharedFolder();
     await renderSharing(owner, api);
 
-    await pressButton('Replace the code');
-    await pressButton('Replace');
+    await pressControl('Replace the code');
+    await pressControl('Replace');
 
     expect(screen.getByLabelText('Join code G Y M 0 0 2')).toBeOnTheScreen();
   });
@@ -139,8 +139,8 @@ describe('Replace the code', () => {
     const { api, owner } = await createSharedFolder();
     await renderSharing(owner, api, { isOnline: false });
 
-    await pressButton('Replace the code');
-    await pressButton('Replace');
+    await pressControl('Replace the code');
+    await pressControl('Replace');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
   });

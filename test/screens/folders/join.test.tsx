@@ -4,8 +4,8 @@ import { createInvitationMessage } from '@/components/folders/invitation';
 import { shareFolder, unshareFolder } from '@/lib/sync/sharing';
 import { FakeApi, type Fault } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
-import { enterText } from '@/test/support/interactions';
-import { getCounterLabel, pressButton } from '@/test/support/logScreen';
+import { enterText, pressControl } from '@/test/support/interactions';
+import { getCounterLabel } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 import { renderPhone } from './support';
@@ -23,7 +23,7 @@ async function renderJoin({ route = '/join', isOnline = true } = {}) {
 
 async function submitCode(code: string) {
   await enterText('Join code', code);
-  await pressButton('Join');
+  await pressControl('Join');
   await advanceTime();
 }
 
@@ -51,7 +51,7 @@ describe('joining', () => {
       return server.handleRequest(request);
     });
     await submitCode('GYM001');
-    await pressButton('Close');
+    await pressControl('Close');
 
     await advanceTime(2000);
 
@@ -137,7 +137,7 @@ describe('join link', () => {
   it('closes to Log after a cold start', async () => {
     await renderJoin({ route: '/join?code=GYM001' });
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen).toHavePathname('/');
   });
@@ -146,7 +146,7 @@ describe('join link', () => {
     await renderApp({ route: '/join?code=GYM001' });
 
     await enterText('Your name', 'Alex');
-    await pressButton('Continue to join');
+    await pressControl('Continue to join');
 
     expect(screen.getByLabelText('Join code')).toHaveDisplayValue('GYM001');
   });
@@ -176,7 +176,7 @@ describe('joining a folder that is already on the phone', () => {
   it('combines both copies after the confirmation', async () => {
     const api = await submitRejoin();
 
-    await pressButton('Merge and join');
+    await pressControl('Merge and join');
     await advanceTime();
 
     expect(getCounterLabel()).toBe('Lib this session: 2 reps, 1 hit, 50%');
@@ -186,7 +186,7 @@ describe('joining a folder that is already on the phone', () => {
   it('ends the new membership after a cancellation', async () => {
     const api = await submitRejoin();
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     const [folder] = api.server.folders.values();
     expect([...folder!.members.values()]).toMatchObject([{ displayName: 'Dana' }]);

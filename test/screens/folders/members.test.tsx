@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { unshareFolder } from '@/lib/sync/sharing';
 import type { FakeApi } from '@/test/api/FakeApi';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
-import { enterText } from '@/test/support/interactions';
-import { pressButton } from '@/test/support/logScreen';
+import { enterText, pressControl } from '@/test/support/interactions';
 
 import { renderPhone, renderSharing, runExternalEvent } from './support';
 
@@ -49,8 +48,8 @@ describe('member list', () => {
     const { api, owner } = await createSharedFolder();
     await renderSharing(owner, api);
 
-    await pressButton('Remove Alex');
-    await pressButton('Remove');
+    await pressControl('Remove Alex');
+    await pressControl('Remove');
 
     expect(listServerMemberNames(api)).toEqual(['Dana']);
     expect(await screen.findByText('People show up here when they join.')).toBeOnTheScreen();
@@ -60,8 +59,8 @@ describe('member list', () => {
     const { api, owner } = await createSharedFolder();
     await renderSharing(owner, api);
 
-    await pressButton('Remove Alex');
-    await pressButton('Remove');
+    await pressControl('Remove Alex');
+    await pressControl('Remove');
 
     expect(screen.getByLabelText('Join code G Y M 0 0 2')).toBeOnTheScreen();
   });
@@ -76,7 +75,7 @@ describe('confirmations', () => {
     const sharedFolder = await createSharedFolder();
     await renderSharing(sharedFolder[role], sharedFolder.api);
 
-    await pressButton(buttonLabel);
+    await pressControl(buttonLabel);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -87,8 +86,8 @@ describe('confirmations', () => {
       const sharedFolder = await createSharedFolder();
       await renderPhone(sharedFolder[role], sharedFolder.api, '/folders');
 
-      await pressButton('Options for shared folder My Practice');
-      await pressButton('Delete');
+      await pressControl('Options for shared folder My Practice');
+      await pressControl('Delete');
 
       expect(screen.getByText(OTHER_COPIES_STAY)).toBeOnTheScreen();
     },
@@ -99,7 +98,7 @@ describe('confirmations', () => {
     await member.logOutcomes(['hit', 'hit']);
     await renderSharing(member, api, { isOnline: false });
 
-    await pressButton('Leave folder');
+    await pressControl('Leave folder');
 
     expect(screen.getByText(/^The others won’t get the 2 reps/)).toBeOnTheScreen();
   });
@@ -110,8 +109,8 @@ describe('unsharing', () => {
     const { api, owner } = await createSharedFolder();
     await renderSharing(owner, api);
 
-    await pressButton('Stop sharing');
-    await pressButton('Stop sharing');
+    await pressControl('Stop sharing');
+    await pressControl('Stop sharing');
 
     expect(api.server.folders.size).toBe(0);
   });
@@ -120,10 +119,10 @@ describe('unsharing', () => {
     const { api, member } = await createSharedFolder();
     await member.logOutcomes(['hit']);
     await renderPhone(member, api, '/folders');
-    await pressButton('People');
+    await pressControl('People');
 
-    await pressButton('Leave folder');
-    await pressButton('Leave');
+    await pressControl('Leave folder');
+    await pressControl('Leave');
 
     expect(screen.getByLabelText(/^My Practice, 1 rep/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Make shared' })).toBeOnTheScreen();
@@ -132,11 +131,11 @@ describe('unsharing', () => {
   it('treats a member’s deletion as leaving', async () => {
     const { api, member } = await createSharedFolder();
     await renderPhone(member, api, '/folders');
-    await pressButton('Options for shared folder My Practice');
-    await pressButton('Delete');
+    await pressControl('Options for shared folder My Practice');
+    await pressControl('Delete');
 
     await enterText('Type the folder name', 'My Practice');
-    await pressButton('Delete folder');
+    await pressControl('Delete folder');
 
     expect(listServerMemberNames(api)).toEqual(['Dana']);
   });
@@ -146,7 +145,7 @@ it('disables Rename for a member', async () => {
   const { api, member } = await createSharedFolder();
   await renderPhone(member, api, '/folders');
 
-  await pressButton('Options for shared folder My Practice');
+  await pressControl('Options for shared folder My Practice');
 
   expect(screen.getByRole('button', { name: 'Rename' })).toBeDisabled();
 });
@@ -176,7 +175,7 @@ describe('after the owner stops sharing', () => {
   it('lets the member dismiss the notice', async () => {
     await renderFormerMember('/folders');
 
-    await pressButton('Got it');
+    await pressControl('Got it');
 
     expect(screen.queryByText(NOTICE_TITLE)).not.toBeOnTheScreen();
   });

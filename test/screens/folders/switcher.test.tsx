@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFolder } from '@/lib/services/folders';
 import { createTestServices } from '@/test/support/createTestServices';
-import { enterText } from '@/test/support/interactions';
-import { pressButton } from '@/test/support/logScreen';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 /** "My Practice" with three reps, and an empty, active "Junior 3". */
@@ -21,20 +20,20 @@ async function renderSwitcher() {
 }
 
 async function chooseOption(folderName: string, optionLabel: string) {
-  await pressButton(`Options for ${folderName}`);
-  await pressButton(optionLabel);
+  await pressControl(`Options for ${folderName}`);
+  await pressControl(optionLabel);
 }
 
 async function submitNewFolder(name: string) {
-  await pressButton('New folder');
+  await pressControl('New folder');
   await enterText('Folder name', name);
-  await pressButton('Create folder');
+  await pressControl('Create folder');
 }
 
 async function submitDeletion(folderName: string, typedName = folderName) {
   await chooseOption(folderName, 'Delete');
   await enterText('Type the folder name', typedName);
-  await pressButton('Delete folder');
+  await pressControl('Delete folder');
 }
 
 describe('folder list', () => {
@@ -56,7 +55,7 @@ describe('folder list', () => {
   it('opens the pressed folder on Log', async () => {
     await renderSwitcher();
 
-    await pressButton(/^My Practice, /);
+    await pressControl(/^My Practice, /);
 
     expect(screen.getByLabelText('My Practice, switch folder')).toBeOnTheScreen();
   });
@@ -65,7 +64,7 @@ describe('folder list', () => {
     const storage = await renderSwitcher();
     storage.isFull = true;
 
-    await pressButton(/^My Practice, /);
+    await pressControl(/^My Practice, /);
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen).toHavePathname('/folders');
@@ -116,10 +115,10 @@ describe('new folder', () => {
 
   it('asks before discarding a typed name', async () => {
     await renderSwitcher();
-    await pressButton('New folder');
+    await pressControl('New folder');
     await enterText('Folder name', 'Youth 2');
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -131,7 +130,7 @@ describe('rename', () => {
 
     await chooseOption('My Practice', 'Rename');
     await enterText('Folder name', 'Open gym');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByLabelText(/^Open gym, 3 reps/)).toBeOnTheScreen();
   });
@@ -177,7 +176,7 @@ describe('delete', () => {
     await submitDeletion('My Practice', 'Junior 3');
 
     expect(screen.getByText('Type “My Practice” to delete it.')).toBeOnTheScreen();
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     expect(screen.getByLabelText(/^My Practice, 3 reps/)).toBeOnTheScreen();
   });
 

@@ -7,7 +7,7 @@ import { uploadNextItems } from '@/lib/sync/upload';
 import { FakeApi } from '@/test/api/FakeApi';
 import { seedHistory } from '@/test/api/seedHistory';
 import { createSharedFolder, createTestPhone } from '@/test/api/TestPhone';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 
 import { renderPhone, renderSharing, runExternalEvent } from './support';
 
@@ -57,7 +57,7 @@ describe.each(['/folders', '/'])('sync badge on %s', (route) => {
     api.failRequests(REJECTION, { ...REP_UPLOADS, count: 1 });
     await renderPhone(owner, api, route);
 
-    await pressButton('1 failed · Retry');
+    await pressControl('1 failed · Retry');
 
     expect(screen.getByText('Synced')).toBeOnTheScreen();
     expect(api.countReps()).toBe(1);
@@ -70,7 +70,7 @@ it('retries a rejected rep from the sharing screen', async () => {
   api.failRequests(REJECTION, { ...REP_UPLOADS, count: 1 });
   await renderSharing(owner, api);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(api.countReps()).toBe(1);
 });
@@ -81,8 +81,8 @@ it('returns to synced when the user keeps a rejected rep on this phone only', as
   api.failRequests(REJECTION, REP_UPLOADS);
   await renderSharing(owner, api);
 
-  await pressButton('Don’t send');
-  await pressButton('Keep here only');
+  await pressControl('Don’t send');
+  await pressControl('Keep here only');
 
   expect(screen.getByText('This phone is up to date.')).toBeOnTheScreen();
 });

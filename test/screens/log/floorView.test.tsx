@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/lib/services/profile';
-import { endSession as endStoredSession } from '@/lib/services/sessions';
+import { endSession } from '@/lib/services/sessions';
 import { updateTarget } from '@/lib/services/targets';
-import { pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { DEFAULT_LABELS } from '@/types/profile';
 
 import {
+  confirmEndSession,
   delayWrites,
   readVisibleReps,
   renderGroups,
@@ -26,13 +28,8 @@ function expectRound(number: number, buttonLabel: string, hitCount: number) {
 }
 
 async function excludeGroup(name: string) {
-  await pressButton(new RegExp(`^${name}, `));
-  await pressButton('Leave out this session');
-}
-
-async function endSession() {
-  await pressButton('End session');
-  await pressButton('Done');
+  await pressControl(new RegExp(`^${name}, `));
+  await pressControl('Leave out this session');
 }
 
 describe('the floor view switch', () => {
@@ -111,7 +108,7 @@ describe('a round of five groups', () => {
     await tapOutcome('All hit');
 
     storage.isFull = false;
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(readVisibleReps(storage).map((rep) => rep.targetId)).toEqual(groupIds);
   });
@@ -121,7 +118,7 @@ describe('a round of five groups', () => {
     await tapOutcome('Bobble, C');
     await tapOutcome('The rest hit');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expectRound(1, 'The rest hit', 4);
     expect(screen.getByLabelText('Bobble, C')).toBeSelected();
@@ -140,9 +137,9 @@ describe('a round of five groups', () => {
     await renderGroups();
     await tapOutcome('All hit', 2);
 
-    await pressButton('Add group');
-    await pressButton('Group 6');
-    await pressButton('Save');
+    await pressControl('Add group');
+    await pressControl('Group 6');
+    await pressControl('Save');
 
     expectRound(3, 'All hit', 6);
   });
@@ -173,7 +170,7 @@ describe('a group that is left out', () => {
     await excludeGroup('A');
     await tapOutcome('All hit');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expectRound(1, 'All hit', 4);
   });
@@ -183,7 +180,7 @@ describe('a group that is left out', () => {
     await excludeGroup('A');
     await tapOutcome('All hit', 2);
 
-    await pressButton('Bring back A');
+    await pressControl('Bring back A');
 
     expectRound(3, 'All hit', 5);
   });
@@ -192,7 +189,8 @@ describe('a group that is left out', () => {
     await renderGroups();
     await excludeGroup('A');
     await tapOutcome('All hit');
-    await endSession();
+    await confirmEndSession();
+    await pressControl('Back');
 
     await tapOutcome('All hit');
 
@@ -204,7 +202,7 @@ describe('a group that is left out', () => {
       await seedGroups();
     advanceMinutes(5);
     await logOutcomes(groupIds[0], ['hit']);
-    await endStoredSession(services, folderId);
+    await endSession(services, folderId);
     await renderApp({ storage });
 
     await excludeGroup('A');
@@ -227,9 +225,9 @@ it('restoring an archived group does not reopen the rounds that it missed', asyn
   await renderApp({ storage });
   for (const name of 'BCDE') await tapOutcome(`Bobble, ${name}`);
 
-  await pressButton('Archived (1)');
-  await pressButton('Restore A');
-  await pressButton('Back to Log');
+  await pressControl('Archived (1)');
+  await pressControl('Restore A');
+  await pressControl('Back to Log');
 
   expectRound(2, 'All hit', 5);
 });

@@ -3,7 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { colorsByScheme } from '@/lib/theme/tokens';
-import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime } from '@/test/support/renderApp';
 import { returnFromBackground } from '@/test/support/returnFromBackground';
 
@@ -90,7 +91,7 @@ describe('the Undo bar', () => {
     delayWrites(storage);
 
     await tapOutcome('Bobble');
-    await pressButton('Undo');
+    await pressControl('Undo');
     await advanceTime(2 * WRITE_DELAY_MS);
 
     expect(readVisibleReps(storage)).toMatchObject([{ outcome: 'hit' }]);
@@ -100,7 +101,7 @@ describe('the Undo bar', () => {
     await renderSkills();
     await tapOutcome('Bobble');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('Removed Bobble · Lib')).toBeOnTheScreen();
   });
@@ -132,7 +133,7 @@ describe('the Undo bar', () => {
     await tapOutcome('Bobble');
     await advanceTime(8000);
 
-    await pressButton('Last rep: Bobble, Lib');
+    await pressControl('Last rep: Bobble, Lib');
 
     expect(screen).toHavePathname(`/session/${readVisibleReps(storage)[0]!.sessionId}`);
   });

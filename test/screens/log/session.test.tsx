@@ -1,11 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
-import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
-import { advanceTime } from '@/test/support/renderApp';
+import { endSession } from '@/lib/services/sessions';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { returnFromBackground } from '@/test/support/returnFromBackground';
 
-import { delayWrites, readVisibleReps, renderSkills, WRITE_DELAY_MS } from './support';
+import {
+  confirmEndSession,
+  delayWrites,
+  readVisibleReps,
+  renderSkills,
+  seedSkills,
+  WRITE_DELAY_MS,
+} from './support';
 
 describe('the session', () => {
   it('cannot be ended before the first tap', async () => {
@@ -23,15 +32,35 @@ describe('the session', () => {
     expect(screen.getByText(/48 min/)).toBeOnTheScreen();
   });
 
-  it('offers its recap when it is ended', async () => {
+  it('opens its recap when it is ended', async () => {
     const { storage } = await renderSkills();
     await tapOutcome('Hit');
 
-    await pressButton('End session');
-    await pressButton('See recap');
+    await confirmEndSession();
 
     const { sessionId } = readVisibleReps(storage)[0]!;
     expect(screen).toHavePathnameWithParams(`/session/${sessionId}?recap=1`);
+  });
+
+  it('stays open when the confirmation is declined', async () => {
+    await renderSkills();
+    await tapOutcome('Hit');
+
+    await pressControl('End session');
+    await pressControl('Not yet');
+
+    expect(getCounterLabel()).toContain('1 rep,');
+  });
+
+  it('offers its recap on Log for the rest of the day', async () => {
+    const { storage, services, folderId, skillIds, logOutcomes } = await seedSkills();
+    const [rep] = await logOutcomes(skillIds[0], ['hit']);
+    await endSession(services, folderId);
+    await renderApp({ storage });
+
+    await pressControl('Session ended, see recap');
+
+    expect(screen).toHavePathnameWithParams(`/session/${rep.sessionId}?recap=1`);
   });
 
   it('includes the taps that were still being written when it was ended', async () => {
@@ -40,17 +69,17 @@ describe('the session', () => {
     delayWrites(storage);
 
     await tapOutcome('Hit', 2);
-    await pressButton('End session');
+    await confirmEndSession();
     await advanceTime(3 * WRITE_DELAY_MS);
 
-    expect(screen.getByText('3 reps in 1 min.')).toBeOnTheScreen();
+    expect(screen.getByText('3 hits in 3 reps')).toBeOnTheScreen();
   });
 
   it('is followed by a new one at the next tap', async () => {
     await renderSkills();
     await tapOutcome('Bobble');
-    await pressButton('End session');
-    await pressButton('Done');
+    await confirmEndSession();
+    await pressControl('Back');
 
     await tapOutcome('Hit');
 
@@ -75,7 +104,8 @@ describe('the wake lock', () => {
     await tapOutcome('Hit');
     expect(device.keepAwakeCount).toBe(1);
 
-    await pressButton('End session');
+    await confirmEndSession();
+    await pressControl('Back');
     expect(device.keepAwakeCount).toBe(0);
   });
 

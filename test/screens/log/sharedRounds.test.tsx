@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCurrentRound } from '@/lib/rounds/currentRound';
+import { logReps } from '@/lib/services/logReps';
 import { getLogSnapshot } from '@/lib/services/logSnapshot';
 import { FakeApi } from '@/test/api/FakeApi';
 import { createTestPhone, TestPhone } from '@/test/api/TestPhone';
-import { pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 import { readVisibleReps, seedGroups } from './support';
@@ -50,7 +52,7 @@ describe('rounds in a shared folder', () => {
     await tapOutcome('The rest hit');
     expect(await downloadRound(assistant)).toMatchObject({ number: 2 });
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(await downloadRound(assistant)).toMatchObject({
       number: 1,
@@ -60,7 +62,7 @@ describe('rounds in a shared folder', () => {
 
   it('keep their skill tag on a second phone', async () => {
     const { skillId, assistant } = await renderSharedFloor();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
     await tapOutcome('All hit');
     await downloadRound(assistant);
@@ -79,4 +81,16 @@ describe('rounds in a shared folder', () => {
 
     expect(readVisibleReps(storage).map((rep) => rep.targetId)).toEqual(groupIds);
   });
+});
+
+it("a phone that has chosen no skill tag uses the other phone's", async () => {
+  const { storage, groupIds, skillId, assistant } = await renderSharedFloor();
+  const entries = [{ targetId: groupIds[0], outcome: 'hit', skillId }];
+  await logReps(assistant.context, { folderId: assistant.folderId, entries });
+  await assistant.uploadAll();
+  await advanceTime(SYNC_DURATION_MS);
+
+  await tapOutcome('Bobble, B');
+
+  expect(readVisibleReps(storage).at(-1)).toMatchObject({ outcome: 'bobble', skillId });
 });

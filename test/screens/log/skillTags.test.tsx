@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, runTargetAction, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { runTargetAction, tapOutcome } from '@/test/support/logScreen';
 import { renderApp } from '@/test/support/renderApp';
 
 import { readVisibleReps, renderGroups, restartApp, seedGroups, toggleFloorView } from './support';
@@ -15,7 +16,7 @@ async function renderGroupsWithSkill({ isFloorViewEnabled = true } = {}) {
 describe('the skill tag', () => {
   it('is stored on every rep of a round', async () => {
     const { storage, skillId } = await renderGroupsWithSkill();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
     await tapOutcome('Bobble, A');
     await tapOutcome('The rest hit');
@@ -25,9 +26,9 @@ describe('the skill tag', () => {
 
   it('is cleared by pressing it again', async () => {
     const { storage } = await renderGroupsWithSkill();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
-    await pressButton('Full-up');
+    await pressControl('Full-up');
     await tapOutcome('Hit, A');
 
     expect(readVisibleReps(storage)).toMatchObject([{ skillId: null }]);
@@ -36,9 +37,9 @@ describe('the skill tag', () => {
   it('is set to a skill that is added from the floor view', async () => {
     await renderGroups();
 
-    await pressButton('Tag a skill');
-    await pressButton('Tick-tock');
-    await pressButton('Save');
+    await pressControl('Tag a skill');
+    await pressControl('Tick-tock');
+    await pressControl('Save');
 
     expect(screen).toHavePathname('/');
     expect(screen.getByLabelText('Tick-tock')).toBeSelected();
@@ -46,7 +47,7 @@ describe('the skill tag', () => {
 
   it('is kept after a restart', async () => {
     const { storage } = await renderGroupsWithSkill();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
     await restartApp(storage);
 
@@ -55,7 +56,7 @@ describe('the skill tag', () => {
 
   it('is visible in the four-button view while it is set', async () => {
     await renderGroupsWithSkill();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
     await toggleFloorView();
 
@@ -72,8 +73,8 @@ describe('the skill tag', () => {
     const { storage, skillId } = await renderGroupsWithSkill({ isFloorViewEnabled: false });
 
     await runTargetAction('A', 'longpress');
-    await pressButton('Tag a skill');
-    await pressButton('Full-up');
+    await pressControl('Tag a skill');
+    await pressControl('Full-up');
     await tapOutcome('Hit');
 
     expect(readVisibleReps(storage)).toMatchObject([{ skillId }]);
@@ -81,10 +82,10 @@ describe('the skill tag', () => {
 
   it('is no longer applied once its skill is archived', async () => {
     const { storage } = await renderGroupsWithSkill();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
     await runTargetAction('Full-up', 'longpress');
-    await pressButton('Archive');
+    await pressControl('Archive');
     await tapOutcome('Hit, A');
 
     expect(readVisibleReps(storage)).toMatchObject([{ skillId: null }]);
@@ -92,11 +93,11 @@ describe('the skill tag', () => {
 
   it('keeps its skill from being deleted once a rep has it', async () => {
     await renderGroupsWithSkill();
-    await pressButton('Full-up');
+    await pressControl('Full-up');
     await tapOutcome('All hit');
 
     await runTargetAction('Full-up', 'longpress');
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('Archive Full-up instead?')).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getLogSelectionKey, getTargetsKey } from '@/lib/storage/keys';
-import { getCounterLabel, pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { returnFromBackground } from '@/test/support/returnFromBackground';
 
@@ -29,7 +30,7 @@ describe('failed taps', () => {
     await advanceTime(20_000);
     storage.isFull = false;
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(readVisibleReps(storage)).toMatchObject([
       { outcome: 'bobble', at: firstTappedAt },
@@ -50,7 +51,7 @@ describe('failed taps', () => {
   it('can be undone', async () => {
     await renderWithFailedTaps();
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('1 tap not saved')).toBeOnTheScreen();
   });
@@ -78,7 +79,7 @@ describe('loading Log', () => {
     expect(screen.getByText(/can’t be read/)).toBeOnTheScreen();
 
     storage.values.set(keyName, validJson);
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(getCounterLabel()).toContain('Lib');
   });
@@ -89,7 +90,7 @@ describe('loading Log', () => {
     storage.values.set(keyName, '{');
     await renderApp({ storage });
 
-    await pressButton('Scorpion');
+    await pressControl('Scorpion');
     await tapOutcome('Hit');
 
     expect(getCounterLabel()).toContain('Scorpion this session: 1 rep');

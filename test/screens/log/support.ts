@@ -56,3 +56,9 @@ export function delayWrites(storage: MemoryStorage) {
 export function toggleFloorView() {
   return pressControl('Floor view', 'switch');
 }
+
+/** Leaves the app on the session's recap. */
+export async function confirmEndSession() {
+  await pressControl('End session');
+  await pressControl('End and see recap');
+}

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getCounterLabel, pressButton, runTargetAction } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, runTargetAction } from '@/test/support/logScreen';
 import { renderApp } from '@/test/support/renderApp';
 
 import { renderGroups, renderSkills, seedSkills } from './support';
 
 async function openEditorWithName(name: string) {
   const seeded = await renderSkills();
-  await pressButton('Add skill');
+  await pressControl('Add skill');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
   return seeded;
 }
@@ -16,7 +17,7 @@ describe('the target editor', () => {
   it('returns to Log with the new skill active', async () => {
     await openEditorWithName('  Needle ');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen).toHavePathname('/');
     expect(getCounterLabel()).toMatch(/^Needle this session/);
@@ -29,7 +30,7 @@ describe('the target editor', () => {
   ])('rejects %s name and keeps the typed text', async (_description, name, expectedMessage) => {
     await openEditorWithName(name);
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveProp('value', name);
@@ -38,11 +39,11 @@ describe('the target editor', () => {
   it('saves on a second attempt after a failed write', async () => {
     const { storage } = await openEditorWithName('Needle');
     storage.isFull = true;
-    await pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
 
     storage.isFull = false;
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getCounterLabel()).toContain('Needle');
   });
@@ -50,7 +51,7 @@ describe('the target editor', () => {
   it('asks before it discards typed text', async () => {
     await openEditorWithName('Needle');
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -58,7 +59,7 @@ describe('the target editor', () => {
   it('fills the name from a suggestion', async () => {
     await openEditorWithName('');
 
-    await pressButton('Heel stretch');
+    await pressControl('Heel stretch');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Heel stretch');
   });
@@ -71,10 +72,10 @@ describe('the target editor', () => {
 
   it('suggests the next group number after each added group', async () => {
     await renderGroups();
-    await pressButton('Add group');
+    await pressControl('Add group');
 
-    await pressButton('Group 6');
-    await pressButton('Save, add another');
+    await pressControl('Group 6');
+    await pressControl('Save, add another');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
     expect(screen.getByRole('button', { name: 'Group 7' })).toBeOnTheScreen();
@@ -83,11 +84,11 @@ describe('the target editor', () => {
   it('edits the name and the note', async () => {
     await renderSkills();
     await runTargetAction('Lib', 'longpress');
-    await pressButton('Edit');
+    await pressControl('Edit');
 
     fireEvent.changeText(screen.getByDisplayValue('Lib'), 'Left lib');
     fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Eyes up');
-    await pressButton('Save');
+    await pressControl('Save');
     await runTargetAction('Left lib', 'longpress');
 
     expect(screen.getByText('Eyes up')).toBeOnTheScreen();

@@ -2,12 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { updateTarget } from '@/lib/services/targets';
 import { createTestServices } from '@/test/support/createTestServices';
-import {
-  getCounterLabel,
-  pressButton,
-  runTargetAction,
-  tapOutcome,
-} from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
+import { getCounterLabel, runTargetAction, tapOutcome } from '@/test/support/logScreen';
 import { renderApp } from '@/test/support/renderApp';
 
 import { renderSkills, restartApp, seedSkills } from './support';
@@ -20,7 +16,7 @@ function listSkillNames() {
 
 async function runMenuAction(skillName: string, actionLabel: string) {
   await runTargetAction(skillName, 'longpress');
-  await pressButton(actionLabel);
+  await pressControl(actionLabel);
 }
 
 describe('the list', () => {
@@ -39,7 +35,7 @@ describe('the list', () => {
 
   it('keeps the active skill after a restart', async () => {
     const { storage } = await renderSkills(['Lib', 'Scorpion']);
-    await pressButton('Scorpion');
+    await pressControl('Scorpion');
 
     await restartApp(storage);
 
@@ -68,7 +64,7 @@ describe('deleting a skill', () => {
     await renderSkills(['Lib', 'Scorpion']);
 
     await runMenuAction('Lib', 'Delete');
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(listSkillNames()).toEqual(['Scorpion']);
     expect(screen.queryByLabelText(/^Archived/)).not.toBeOnTheScreen();
@@ -79,7 +75,7 @@ describe('deleting a skill', () => {
     await tapOutcome('Hit');
 
     await runMenuAction('Lib', 'Delete');
-    await pressButton('Archive');
+    await pressControl('Archive');
 
     expect(screen.getByLabelText('Archived (1)')).toBeOnTheScreen();
   });
@@ -88,7 +84,7 @@ describe('deleting a skill', () => {
 describe('an archived skill', () => {
   it('is replaced as the active skill by the first listed one', async () => {
     await renderSkills(['Lib', 'Scorpion']);
-    await pressButton('Scorpion');
+    await pressControl('Scorpion');
 
     await runMenuAction('Scorpion', 'Archive');
 
@@ -99,9 +95,9 @@ describe('an archived skill', () => {
     await renderSkills();
     await runMenuAction('Lib', 'Archive');
 
-    await pressButton('Archived (1)');
-    await pressButton('Restore Lib');
-    await pressButton('Back to Log');
+    await pressControl('Archived (1)');
+    await pressControl('Restore Lib');
+    await pressControl('Back to Log');
 
     expect(listSkillNames()).toEqual(['Lib']);
   });
@@ -112,10 +108,10 @@ describe('an archived skill', () => {
     await addTarget('Lib');
     await renderApp({ storage, route: '/archived-targets' });
 
-    await pressButton('Restore Lib');
+    await pressControl('Restore Lib');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Old lib');
-    await pressButton('Save');
-    await pressButton('Back to Log');
+    await pressControl('Save');
+    await pressControl('Back to Log');
 
     expect(listSkillNames()).toEqual(['Old lib', 'Lib']);
   });

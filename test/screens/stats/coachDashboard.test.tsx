@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/lib/services/profile';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { DEFAULT_LABELS } from '@/types/profile';
 
@@ -26,32 +26,32 @@ describe('with tagged reps', () => {
   });
 
   it('limits the totals to the selected skill', async () => {
-    await pressButton('Lib');
+    await pressControl('Lib');
 
     expect(screen.getByText('9 hits in 10 reps')).toBeOnTheScreen();
   });
 
   it('limits "Hit zero" to the selected skill', async () => {
-    await pressButton('Lib');
+    await pressControl('Lib');
 
     expect(screen.getByLabelText(/^Hit zero: 80%/)).toBeOnTheScreen();
   });
 
   it('names no weakest skill while one is selected', async () => {
-    await pressButton('Lib');
+    await pressControl('Lib');
 
     expect(screen.getByText(/^Tighten next: Center at 80%\./)).toBeOnTheScreen();
   });
 
   it('hides "Hit zero" when only one group is ranked', async () => {
-    await pressButton('Full-up');
+    await pressControl('Full-up');
 
     expect(screen.queryByText('Hit zero')).toBeNull();
   });
 
   it('clears the filter with "All skills"', async () => {
-    await pressButton('Lib');
-    await pressButton('All skills');
+    await pressControl('Lib');
+    await pressControl('All skills');
 
     expect(screen.getByText('10 hits in 15 reps')).toBeOnTheScreen();
   });

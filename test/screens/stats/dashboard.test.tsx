@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { updateTarget } from '@/lib/services/targets';
 import { getSessionKey } from '@/lib/storage/keys';
-import { pressTab } from '@/test/support/interactions';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl, pressTab } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 import { seedFolder, seedThreeSessions } from './support';
@@ -47,7 +46,7 @@ describe('with reps', () => {
     ['History', '/history'],
     ['Season', '/season'],
   ])('opens %s', async (name, pathname) => {
-    await pressButton(name);
+    await pressControl(name);
 
     expect(screen).toHavePathname(pathname);
   });
@@ -88,13 +87,13 @@ describe('with only older reps', () => {
   });
 
   it('offers the all-time figures', async () => {
-    await pressButton('See all-time stats');
+    await pressControl('See all-time stats');
 
     expect(screen.getByText('2 hits in 2 reps')).toBeOnTheScreen();
   });
 
   it('offers to log a rep', async () => {
-    await pressButton('Log a rep');
+    await pressControl('Log a rep');
 
     expect(screen).toHavePathname('/');
   });
@@ -120,7 +119,7 @@ it('recovers from an unreadable session with "Try again"', async () => {
   expect(screen.getByText('Couldn’t load your stats')).toBeOnTheScreen();
 
   storage.values.set(key, storedValue);
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('6 hits in 8 reps')).toBeOnTheScreen();
 });

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import { createFolder, selectFolder } from '@/lib/services/folders';
 import { getSessionCountKey } from '@/lib/storage/keys';
-import { pressTab } from '@/test/support/interactions';
-import { pressButton, tapOutcome } from '@/test/support/logScreen';
+import { pressControl, pressTab } from '@/test/support/interactions';
+import { tapOutcome } from '@/test/support/logScreen';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { returnFromBackground } from '@/test/support/returnFromBackground';
 
@@ -25,7 +25,7 @@ describe('after a rep on Log', () => {
 
   it('excludes the rep once it is undone', async () => {
     await pressTab('Log tab');
-    await pressButton('Undo');
+    await pressControl('Undo');
     await pressTab('Dashboard tab');
 
     expect(screen.getByText('6 hits in 8 reps')).toBeOnTheScreen();
@@ -78,7 +78,7 @@ describe('after a folder switch', () => {
   it('shows the figures of the selected folder', async () => {
     await renderFolderSwitcher();
 
-    await pressButton(/^Camp,/);
+    await pressControl(/^Camp,/);
 
     expect(await screen.findByText('Log your first rep to see stats.')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('after a folder switch', () => {
         keys.includes(blockedKey) ? new Promise(() => {}) : getMany(keys),
       );
 
-    await pressButton(/^Camp,/);
+    await pressControl(/^Camp,/);
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     expect(screen.queryByText('6 hits in 8 reps')).toBeNull();

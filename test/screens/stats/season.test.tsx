@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { updateProfile } from '@/lib/services/profile';
 import { updateTarget } from '@/lib/services/targets';
 import { getStreaksKey } from '@/lib/storage/keys';
-import { pressButton } from '@/test/support/logScreen';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 import { seedFolder, seedTaggedGroups, seedThreeSessions, TODAY } from './support';
@@ -33,7 +33,7 @@ it.each(['Total reps: 15', 'Best session: 75%', 'Best streak: 7'])('shows "%s"',
 it('opens the best session', async () => {
   const { latestSessionId } = await renderThreeSessions();
 
-  await pressButton('Best session: 75%');
+  await pressControl('Best session: 75%');
 
   expect(screen).toHavePathname(`/session/${latestSessionId}`);
 });
@@ -45,7 +45,7 @@ describe('with an earlier season selected', () => {
     await logAt('2026-03-01T18:00', libId, { hit: 3 });
     await logAt(TODAY, libId, { hit: 1 });
     await renderApp({ storage, route: '/season' });
-    await pressButton('2025–26');
+    await pressControl('2025–26');
   });
 
   it('shows its figures', () => {
@@ -53,7 +53,7 @@ describe('with an earlier season selected', () => {
   });
 
   it('shares its stat card', async () => {
-    await pressButton('Share as a card');
+    await pressControl('Share as a card');
 
     expect(screen).toHavePathnameWithParams('/stat-card?kind=season&seasonStartYear=2025');
   });
@@ -67,7 +67,7 @@ describe('opened from a ranked row', () => {
     targetId = leftId;
     await updateTarget(services, { folderId, targetId, note: 'Maya flies.' });
     await renderApp({ storage, route: '/dashboard' });
-    await pressButton(/^Left, rank 2/);
+    await pressControl(/^Left, rank 2/);
   });
 
   it('shows the outcome mix of that group', () => {
@@ -80,7 +80,7 @@ describe('opened from a ranked row', () => {
   });
 
   it('shares its stat card', async () => {
-    await pressButton('Share as a card');
+    await pressControl('Share as a card');
 
     expect(screen).toHavePathnameWithParams(
       `/stat-card?kind=target&targetId=${targetId}&seasonStartYear=2026`,
@@ -104,7 +104,7 @@ describe('the groups-by-skill table', () => {
     const { storage } = await seedTaggedGroups();
     const { device } = await renderApp({ storage, route: '/season' });
 
-    await pressButton('Export with skills');
+    await pressControl('Export with skills');
 
     await waitFor(() => expect(device.sharedFiles[0]?.text).toContain('logged_by,skill'));
   });
@@ -127,7 +127,7 @@ describe('with no reps', () => {
   });
 
   it('offers to log a rep', async () => {
-    await pressButton('Log a rep');
+    await pressControl('Log a rep');
 
     expect(screen).toHavePathname('/');
   });
@@ -142,9 +142,9 @@ it('leads from a skill without reps to the Log tab', async () => {
   const { storage, addTarget } = await seedThreeSessions();
   await addTarget('Scorpion');
   await renderApp({ storage, route: '/dashboard' });
-  await pressButton(/^Scorpion,/);
+  await pressControl(/^Scorpion,/);
 
-  await pressButton('Log a rep');
+  await pressControl('Log a rep');
 
   expect(screen).toHavePathname('/');
 });
