@@ -36,7 +36,10 @@ export function EndSessionControl({ session }: { session: MergedSession }): Reac
     isPending,
     error,
     reset,
-  } = useEndSession(() => openRecap(session.id));
+  } = useEndSession(() => {
+    setIsDialogOpen(false);
+    openRecap(session.id);
+  });
 
   function closeDialog(): void {
     setIsDialogOpen(false);

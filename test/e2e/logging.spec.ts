@@ -60,7 +60,7 @@ test('dragging a skill changes the stored order', async ({ page }) => {
   await getButton(page, 'End session').click();
   await getButton(page, 'End and see recap').click();
   await expect(page.getByText('Practice recap')).toBeVisible();
-  await page.reload();
+  await page.goto('/');
 
   const tiles = page.getByRole('button', { name: /^(Extension|Lib|Heel stretch)$/ });
   await expect(tiles).toContainText(['Heel stretch', 'Extension', 'Lib']);
@@ -83,4 +83,14 @@ test('a double tap on a dialog button logs no rep', async ({ page }) => {
   await tapOutcome(page, 'Bobble');
 
   await expect(page.getByLabel('Lib this session: 2 reps, 1 hit')).toBeVisible();
+});
+
+test('the recap of an ended session leads back to Log', async ({ page }) => {
+  await page.goto(createPreviewPath('/', { sample: 'one-rep' }));
+
+  await getButton(page, 'End session').click();
+  await getButton(page, 'End and see recap').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Session ended, see recap')).toBeVisible();
 });

@@ -72,7 +72,7 @@ defineScenarios([
     steps: (page) => getButton(page, 'End session').click(),
   },
   {
-    ...athlete,
+    ...coach,
     name: 'log-session-ended',
     steps: async (page) => {
       for (const name of ['End session', 'End and see recap', 'Back'])
