@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { clickButton, defineScenarios } from '../defineScenarios';
 
 const settings = { route: '/settings', sample: 'one-rep' };
