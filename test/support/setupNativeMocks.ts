@@ -15,3 +15,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
   };
 });
+
+// The test renderer has no native view tags, so Reanimated warns each time the target grid mounts.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('animatedRef is not initialized'))
+    printWarning(message, ...details);
+};

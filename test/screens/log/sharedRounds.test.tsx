@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getCurrentRound } from '@/lib/rounds/currentRound';
 import { logReps } from '@/lib/services/logReps';
@@ -73,7 +73,7 @@ describe('rounds in a shared folder', () => {
   it('get no hit for a group that a second phone has logged', async () => {
     const { storage, groupIds, assistant } = await renderSharedFloor();
     await assistant.logOutcomes(['major_fall']);
-    await assistant.uploadAll();
+    await act(() => assistant.uploadAll());
     await advanceTime(SYNC_DURATION_MS);
     expect(screen.getByLabelText('Major fall, A')).toBeSelected();
 
@@ -87,7 +87,7 @@ it("a phone that has chosen no skill tag uses the other phone's", async () => {
   const { storage, groupIds, skillId, assistant } = await renderSharedFloor();
   const entries = [{ targetId: groupIds[0], outcome: 'hit', skillId }];
   await logReps(assistant.context, { folderId: assistant.folderId, entries });
-  await assistant.uploadAll();
+  await act(() => assistant.uploadAll());
   await advanceTime(SYNC_DURATION_MS);
 
   await tapOutcome('Bobble, B');
