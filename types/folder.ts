@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { outcomeCountsSchema } from './outcome';
 import { idSchema, timestampSchema } from './primitives';
-import { modeSchema } from './profile';
+import { type Mode, modeSchema, type Profile } from './profile';
 import { folderSharingSchema } from './sync';
 
 export const folderSchema = z.object({
@@ -15,6 +15,11 @@ export const folderSchema = z.object({
   lastSharedMode: modeSchema.optional(),
 });
 export type Folder = z.infer<typeof folderSchema>;
+
+/** A shared folder keeps the mode that it was shared in; a private one follows the profile. */
+export function getFolderMode(folder: Folder, profile: Profile): Mode {
+  return folder.sharing?.mode ?? folder.lastSharedMode ?? profile.mode;
+}
 
 export const folderSummarySchema = z.object({
   repCount: z.int(),

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { ProfileState } from '@/lib/services/profile';
-import type { Folder } from '@/types/folder';
+import { type Folder, getFolderMode } from '@/types/folder';
 import type { Mode, Profile } from '@/types/profile';
 
 export const ProfileStateContext = createContext<ProfileState | null>(null);
@@ -25,8 +25,7 @@ export function useActiveFolder(): Folder {
   return useProfileState().activeFolder;
 }
 
-/** A shared folder keeps the mode that it was shared in; a private one follows the profile. */
 export function useActiveMode(): Mode {
   const { profile, activeFolder } = useProfileState();
-  return activeFolder.sharing?.mode ?? activeFolder.lastSharedMode ?? profile.mode;
+  return getFolderMode(activeFolder, profile);
 }

@@ -3,7 +3,7 @@ import { readFolder, readFolders } from '@/lib/storage/folderRepository';
 import { readProfile } from '@/lib/storage/profileRepository';
 import { getMembersKey, getSharingEndedKey } from '@/lib/storage/syncState';
 import { enqueueUnshareRequest } from '@/lib/storage/unshareRequests';
-import type { Folder } from '@/types/folder';
+import { type Folder, getFolderMode } from '@/types/folder';
 import type { Member } from '@/types/sync';
 
 import { assertSharingAvailable, type SyncContext } from './context';
@@ -15,7 +15,7 @@ export function shareFolder(context: SyncContext, folderId: string): Promise<voi
     assertSharingAvailable(context);
     const folder = await readFolder(transaction, folderId);
     if (folder.sharing) return;
-    const mode = folder.lastSharedMode ?? (await readProfile(transaction)).mode;
+    const mode = getFolderMode(folder, await readProfile(transaction));
     const sharing = { remoteId: context.createUuid(), mode, isOwner: true, memberId: null };
     await startMembership(context, transaction, { ...folder, sharing });
   });

@@ -16,12 +16,12 @@ import { useSettings } from '@/lib/hooks/useSettings';
 import { getErrorMessage } from '@/lib/services/errors';
 import { shareFolder } from '@/lib/sync/sharing';
 import { formatCount } from '@/lib/text/format';
-import type { FolderWithSummary } from '@/types/folder';
+import { type FolderWithSummary, getFolderMode } from '@/types/folder';
 
 import { SharingEndedNotice } from '../SharingEndedNotice';
 
 export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): ReactElement {
-  const { displayName, mode } = useSettings();
+  const profile = useSettings();
   const { mutate, isPending, isSuccess, error } = useSyncMutation(shareFolder);
   const { repCount } = folder.summary;
 
@@ -41,7 +41,7 @@ export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): Rea
         <ListRow
           icon={FolderIcon}
           label="The folder’s name and mode"
-          description={`It stays in ${folder.lastSharedMode ?? mode} mode for everyone.`}
+          description={`It stays in ${getFolderMode(folder, profile)} mode for everyone.`}
         />
         <ListRow icon={ListChecks} label="Skills and groups" description="With their notes." />
         <ListRow
@@ -56,7 +56,7 @@ export function MakeSharedScreen({ folder }: { folder: FolderWithSummary }): Rea
         <ListRow
           icon={User}
           label="Names of the people logging"
-          description={`Yours shows as ${displayName}.`}
+          description={`Yours shows as ${profile.displayName}.`}
         />
       </ListGroup>
       {/* Not a pinned footer: on a small screen the whole list must come before the button. */}
