@@ -22,6 +22,10 @@ export function countReps(counts: OutcomeCounts): number {
   return counts.hit + counts.bobble + counts.building_fall + counts.major_fall;
 }
 
+export function hasMisses(counts: OutcomeCounts): boolean {
+  return counts.hit < countReps(counts);
+}
+
 export function toPercentage(count: number, total: number): number {
   return Math.round((count * 100) / total);
 }

@@ -5,7 +5,7 @@ import { formatCount, formatHitRate, formatNumber, formatOutcomeCount } from '@/
 import type { OutcomeCounts } from '@/types/outcome';
 import type { OutcomeLabels } from '@/types/profile';
 
-import { countReps, getHitRate } from './outcomeCounts';
+import { countReps, getHitRate, hasMisses } from './outcomeCounts';
 import {
   getNumericDelta,
   MIN_RANKED_REP_COUNT,
@@ -23,10 +23,6 @@ export interface Takeaway {
   prefix: string;
   targetName: string;
   suffix: string;
-}
-
-function hasMisses(counts: OutcomeCounts): boolean {
-  return counts.hit < countReps(counts);
 }
 
 function describeMisses(counts: OutcomeCounts, labels: OutcomeLabels): string {

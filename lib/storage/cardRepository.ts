@@ -1,5 +1,5 @@
 import { compareReps } from '@/lib/sessions/repOrder';
-import { countReps, sumCounts } from '@/lib/stats/outcomeCounts';
+import { countReps, hasMisses, sumCounts } from '@/lib/stats/outcomeCounts';
 import type { CardProgress } from '@/types/card';
 import type { Rep } from '@/types/rep';
 import type { MergedSession } from '@/types/session';
@@ -33,7 +33,7 @@ interface FolderSession {
 }
 
 function hasOwnNonHit({ ownCounts }: MergedSession): boolean {
-  return ownCounts.hit < countReps(ownCounts);
+  return hasMisses(ownCounts);
 }
 
 async function readOwnReps(
