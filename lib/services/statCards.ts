@@ -9,6 +9,7 @@ import type { ServiceContext } from '@/lib/services/context';
 import { listSessions } from '@/lib/services/sessions';
 import { getSeason } from '@/lib/services/stats/getSeason';
 import { listTargets } from '@/lib/services/targets';
+import { overlapsSession } from '@/lib/stats/timeRanges';
 
 const RECENT_SESSION_COUNT = 6;
 
@@ -48,16 +49,24 @@ export async function loadStatCardList(
   source: StatCardSource,
 ): Promise<StatCardList> {
   const { folderId } = source;
-  const { name, startYear: seasonStartYear } = await getSeason(services, { folderId });
+  const season = await getSeason(services, { folderId });
+  const seasonStartYear = season.startYear;
   const targets = await listTargets(services, folderId);
   const sessions = await listSessions(services, folderId);
 
-  const seasonParams: StatCardParams[] = [
-    { kind: 'season', seasonStartYear },
-    ...targets.map(({ id }) => ({ kind: 'target' as const, targetId: id, seasonStartYear })),
-  ];
-  const seasonCards: StatCard[] = [];
-  for (const params of seasonParams) {
+  const seasonContent = createSeasonContent(season, source);
+  const seasonCards: StatCard[] = seasonContent
+    ? [{ params: { kind: 'season', seasonStartYear }, content: seasonContent }]
+    : [];
+
+  // Each target's card is a pass over the history, so targets of other seasons are skipped.
+  const loggedTargetIds = new Set(
+    sessions
+      .filter((session) => overlapsSession(season.range, session))
+      .flatMap(({ targetCounts }) => targetCounts.map(({ targetId }) => targetId)),
+  );
+  for (const target of targets.filter(({ id }) => loggedTargetIds.has(id))) {
+    const params: StatCardParams = { kind: 'target', targetId: target.id, seasonStartYear };
     const content = await loadStatCard(services, source, params);
     if (content) seasonCards.push({ params, content });
   }
@@ -69,5 +78,5 @@ export async function loadStatCardList(
       params: { kind: 'session', sessionId: session.id },
       content: createSessionContent(session, source),
     }));
-  return { seasonName: name, seasonCards, sessionCards };
+  return { seasonName: season.name, seasonCards, sessionCards };
 }
