@@ -29,7 +29,7 @@ export function useSaveTarget(
   async function excludeFromMissedRounds(snapshot: LogSnapshot): Promise<void> {
     const { targets, openSession, reps, selection } = snapshot;
     const group = targets.find(({ id, archived }) => id === targetId && archived);
-    if (kind !== 'group' || !group || !openSession) return;
+    if (!group || !openSession) return;
     const { exclusions } = { ...selection, ...selectionStore.getState() };
     const exclusion = createArchivedExclusion(group.id, openSession, reps);
     await updateSelection({ exclusions: [...exclusions, exclusion] });
@@ -37,7 +37,7 @@ export function useSaveTarget(
 
   return useServiceMutation(async (services, input: TargetInput) => {
     if (targetId) {
-      await excludeFromMissedRounds(await getLogSnapshot(services, folderId));
+      if (kind === 'group') await excludeFromMissedRounds(await getLogSnapshot(services, folderId));
       return updateTarget(services, { folderId, targetId, ...input, archived: false });
     }
     const target = await createTarget(services, { folderId, kind, ...input });
