@@ -65,6 +65,29 @@ defineScenarios([
       await clickButton(page, 'History');
     },
   })),
+  ...(['slowStorage', 'failingReads'] as const).map((fault) => ({
+    name: fault === 'slowStorage' ? 'session-loading' : 'session-error',
+    route,
+    sample: 'athlete',
+    steps: async (page: Page) => {
+      await waitForList(page);
+      await enableFault(page, fault);
+      await page
+        .getByRole('button', { name: /hit rate/ })
+        .nth(1)
+        .click();
+    },
+  })),
+  {
+    name: 'export-progress',
+    route: '/settings',
+    sample: 'athlete',
+    steps: async (page) => {
+      await page.getByText('Export all data').waitFor();
+      await enableFault(page, 'slowStorage');
+      await clickButton(page, /^Export all data/);
+    },
+  },
   { name: 'session-closed', route, sample: 'coach', steps: openSession },
   { name: 'session-open', route, sample: 'athlete', steps: (page) => openSession(page, 0) },
   { name: 'session-one-rep', route, sample: 'one-rep', steps: (page) => openSession(page, 0) },

@@ -161,6 +161,11 @@ defineScenarios([
   },
   { ...coach, name: 'sharing-offline', steps: createButtonSteps(logOffline, 'Invite') },
   { ...coach, name: 'sharing-failed', steps: createButtonSteps(logRejectedRep, 'Invite') },
+  {
+    ...coach,
+    name: 'sharing-discard-failed',
+    steps: createButtonSteps(logRejectedRep, 'Invite', 'Don’t send'),
+  },
   { ...coach, name: 'sharing-remove', steps: createButtonSteps(shareWithTeam, 'Remove Alex') },
   {
     ...coach,
